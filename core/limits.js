@@ -1,0 +1,20 @@
+// Apart from the schemas, so that start-up code can read a limit without loading zod.
+export const LIMITS = {
+  name: 60,
+  targetPerDay: 20,
+  reminderTimes: 5,
+  passwordMin: 8,
+  passwordMax: 200,
+  syncChanges: 500,
+};
+
+export const GOALS = [
+  { id: 'habits', label: 'Build habits' },
+  { id: 'fitness', label: 'Move more' },
+  { id: 'nutrition', label: 'Eat well' },
+  { id: 'sleep', label: 'Sleep better' },
+  { id: 'calm', label: 'Feel calmer' },
+  { id: 'focus', label: 'Sharpen focus' },
+];
+
+export const DEFAULT_MESSAGE_TIME = '08:00';

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { isTimeZone } from '../zones.js';
+import { textField, timeField, weekdayField } from './fields.js';
+
+export const emailField = z
+  .string({ error: 'Enter your e-mail address.' })
+  .trim()
+  .toLowerCase()
+  .max(254, 'That e-mail address is too long.')
+  .pipe(z.email('Enter an e-mail address such as name@example.com.'));
+
+const anyPassword = z
+  .string({ error: 'Enter your password.' })
+  .max(LIMITS.passwordMax, `A password can have at most ${LIMITS.passwordMax} characters.`);
+
+export const newPasswordField = anyPassword.min(LIMITS.passwordMin, `Use at least ${LIMITS.passwordMin} characters.`);
+
+export const signUpSchema = z.object({ email: emailField, password: newPasswordField });
+export const signInSchema = z.object({ email: emailField, password: anyPassword.min(1, 'Enter your password.') });
+
+/** The body of PATCH /me. Fields that only the server sets, such as tier, are dropped. */
+export const profileSchema = z
+  .object({
+    displayName: textField('Name', LIMITS.name),
+    timeZone: z.string().trim().max(64).refine(isTimeZone, 'That is not a time zone, such as Europe/London.'),
+    goals: z.array(textField('A goal', 40)).max(12, 'Choose at most 12 goals.'),
+    weekStartsOn: weekdayField,
+    dailyMessageTime: timeField.nullable(),
+    pushToken: textField('The push token', 500).nullable(),
+    chatSeesProgress: z.boolean(),
+  })
+  .partial();
