@@ -1,0 +1,2 @@
+export { createReplyGate } from './replyGate.js';
+export { triage } from './triage.js';
