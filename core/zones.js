@@ -2,6 +2,8 @@
 // @date-fns/tz needs, so this uses only Intl.DateTimeFormat.
 import { DAY_MS, shiftDate, toDate, toDay } from './dates.js';
 
+const MINUTE_MS = 60_000;
+const PROBE_MINUTES = 2 ** 14;
 const formatters = new Map();
 
 function formatterFor(timeZone) {
@@ -39,12 +41,36 @@ export function wallClock(instant, timeZone) {
 export const localDate = (instant, timeZone) => wallClock(instant, timeZone).date;
 
 /** A time that the clocks skip moves forward by the gap; one that they repeat is its first passing. */
-export function instantAt(date, time, timeZone) {
-  const wall = toDay(date) * DAY_MS + (time.slice(0, 2) * 60 + +time.slice(3)) * 60_000;
-  const before = zoneOffset(wall - DAY_MS, timeZone);
-  if (zoneOffset(wall - before, timeZone) === before) return wall - before;
-  const after = zoneOffset(wall + DAY_MS, timeZone);
-  return zoneOffset(wall - after, timeZone) === after ? wall - after : wall - before;
+function resolveWallTime(day, time, offsetAt) {
+  const wall = day * DAY_MS + (time.slice(0, 2) * 60 + +time.slice(3)) * MINUTE_MS;
+  const before = offsetAt(wall - DAY_MS);
+  if (offsetAt(wall - before) === before) return wall - before;
+  const after = offsetAt(wall + DAY_MS);
+  return offsetAt(wall - after) === after ? wall - after : wall - before;
+}
+
+export const instantAt = (date, time, timeZone) =>
+  resolveWallTime(toDay(date), time, (instant) => zoneOffset(instant, timeZone));
+
+/**
+ * `instantAt` for thousands of times, as `(day, time) => instant`. Intl is slow on Hermes, so this asks
+ * it once every eleven days and halves its way to a clock change only where two answers differ.
+ */
+export function zoneCalendar(timeZone) {
+  const known = new Map();
+  function offsetAtMinute(minute) {
+    if (!known.has(minute)) known.set(minute, zoneOffset(minute * MINUTE_MS, timeZone));
+    return known.get(minute);
+  }
+  function offsetAt(instant) {
+    const minute = Math.floor(instant / MINUTE_MS);
+    for (let span = PROBE_MINUTES; ; span /= 2) {
+      const start = minute - (minute % span);
+      const offset = offsetAtMinute(start);
+      if (span === 1 || offset === offsetAtMinute(start + span)) return offset;
+    }
+  }
+  return (day, time) => resolveWallTime(day, time, offsetAt);
 }
 
 export const nextMidnight = (instant, timeZone) =>
