@@ -5,6 +5,8 @@ export * from './habitRules.js';
 export * from './limits.js';
 export * from './links.js';
 export * from './log.js';
+export * from './reminderPlan.js';
+export * from './reminderSlots.js';
 export * from './schemas/account.js';
 export * from './schemas/fields.js';
 export * from './schemas/habit.js';
