@@ -6,6 +6,8 @@ export const LIMITS = {
   passwordMin: 8,
   passwordMax: 200,
   syncChanges: 500,
+  chatMessage: 2000,
+  chatPerDay: 50,
 };
 
 export const GOALS = [

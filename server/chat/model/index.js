@@ -1,0 +1,54 @@
+// The operator's model as an answerer (see ../compose.js). Nothing it writes is passed on unchecked.
+import { findArticles } from '../guide/search.js';
+import { createReplyGate } from '../safety/index.js';
+import { createModelClient } from './client.js';
+import { createBlockFilter } from './hiddenBlocks.js';
+import { buildPrompt, PROMPT_BUDGETS } from './prompt.js';
+
+/** The name of a habit can carry a dose as well as a sentence can. */
+function readHabit(block, context) {
+  let habit;
+  try {
+    habit = JSON.parse(block);
+  } catch {
+    return undefined;
+  }
+  const gate = createReplyGate(context);
+  return gate.push(`${habit?.name} ${habit?.icon}`).blocked || gate.end().blocked ? undefined : habit;
+}
+
+export function createModelAnswerer(settings) {
+  const complete = createModelClient(settings);
+
+  async function completeWithinContext(context, listener) {
+    const articles = findArticles(context.question).slice(0, 2);
+    for (const budget of PROMPT_BUDGETS) {
+      try {
+        return await complete(buildPrompt({ ...context, articles }, budget), listener);
+      } catch (error) {
+        if (error.kind !== 'context' || budget === PROMPT_BUDGETS.at(-1)) throw error;
+      }
+    }
+  }
+
+  async function answer(context, { signal, onText }) {
+    const filter = createBlockFilter();
+    const gate = createReplyGate(context);
+    let blocked = null;
+
+    function pass(released) {
+      blocked = released.blocked;
+      if (!blocked) onText(released.text);
+      return !blocked;
+    }
+
+    const ending = await completeWithinContext(context, {
+      signal,
+      onText: (chunk) => pass(gate.push(filter.push(chunk))),
+    });
+    if (!blocked) pass(gate.end());
+    return blocked ? { blocked } : { ending, habit: readHabit(filter.end().habit, context) };
+  }
+
+  return { source: 'model', answer };
+}
