@@ -1,0 +1,23 @@
+import { phrases } from '../phrases.js';
+
+export const NUMBER = phrases`
+  _?\\d+(_\\d+)?, one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, (thir|four|fif|six|seven|eigh|nine)teen
+  (twen|thir|for|fif|six|seven|eigh|nine)ty, hundred, thousand, billion, dozen, half, quarter, couple
+`;
+
+export const SUBSTANCE = phrases`MEDICINE, SUPPLEMENT, NUTRIENT`;
+
+// Units that food is never weighed out in.
+export const DOSE_UNIT = phrases`mg, mcg, ug, ius?, (milli|micro)gram(me)?s?, international units?, cfus?`;
+export const DOSE_FORM = phrases`tablets?, tabs?, pills?, capsules?, caplets?, softgels?, gumm(y|ies), puffs?, doses?`;
+
+// Units that serve for food and for doses alike.
+export const KITCHEN_UNIT = phrases`
+  g, gm?s, gram(me)?s?, ml, cc, millilit(er|re)s?, (tea|table)?spoon(ful)?s?, tsp, tbsp, scoops?, drops, sprays?, units
+  sachets?, patch(es)?
+`;
+
+export const FREQUENCY = phrases`
+  (once|twice|${NUMBER} (times|x)) [a|an|per|each|every] (day|daily|night|nightly|week|weekly)
+  every [${NUMBER}] [to|or] ${NUMBER} (hours?|hrs?|h), every few hours
+`;

@@ -1,0 +1,58 @@
+// Parts of the body, what goes wrong with them, and the names of conditions.
+import { phrases } from '../phrases.js';
+
+export const BODY_PART = phrases`
+  head, scalp, face, forehead, temples?, eyes?, eyelids?, vision, ears?, hearing, nose, nostrils?, sinus(es)?, mouth, lips?
+  tongue, gums?, tooth, teeth, jaw, throat, tonsils?, voice, neck, shoulders?, (collar|shin|tail|hip) ?bones?, scapula*
+  arms?, armpits?, forearms?, elbows?, wrists?, hands?, palms?, fingers?, thumbs?, knuckles?, (finger|toe)?nails?, chest
+  breasts?, nipples?, ribs?, ribcage, sternum, heart, lungs?, (my|lower|upper|mid|low|his|her|bad) back, spine, discs?
+  stomach, belly, tummy, abdomen, gut, bowels?, bladder, kidneys?, liver, pelvis, groin, genitals?, penis, testicles?
+  vagina, anus, butt(ocks?)?, hips?, legs?, thighs?, knees?, kneecaps?, shins?, calf, calves, ankles?, foot, feet, heels?
+  arch(es)?, toes?, skin, hair, joints?, bones?, tendons?, ligaments?, nerves?, veins?, glands?, achilles, rotator cuff
+  hamstrings?, quad(s|riceps?)?, glutes?, biceps?, triceps?, pec(s|torals?)?, lats?, traps?, delt(s|oids?)?, muscles?
+`;
+
+// A symptom wherever it appears.
+export const COMPLAINT = phrases`
+  pain(s|ful|fully)?, hurt(s|ing)?, ach(e|es|ed|ing|y|ey), (head|back|stomach|tummy|ear|tooth|belly)aches?, sore(s|ness)?
+  agony, discomfort, tenderness, throb*, sting(s|ing), stabbing, twinges?, cramp(s|ed|ing)?, spasm*, twitch*, tremors?
+  trembl*, numb(ness|ed|ing)?, tingl*, pins and needles, swell(s|ed|ing)?, swollen, inflam*, bruis*, bleed*, bled, bloody
+  (re)?injur*, sprain*, fractur*, dislocat*, ruptur*, herniat*, impinge*, (side|a) stitch(es)?, shin splints?, whiplash
+  dizz*, light ?headed*, vertigo, woozy, faint(ing|ness|s)?, (pass|passing|black|blacking) out, blackouts?, blurr*
+  naus*, queasy, vomit*, puk(e|ed|ing), (throw|throws|throwing|threw) up, diarrh*, constipat*, bloat*, heartburn, reflux
+  indigestion, gassy, flatulen*, burp*, fever*, chills, (night|cold) sweats, hot fl(a|u)shes, cough*, sneez*, wheez*
+  congest*, phlegm, mucus, (runny|stuffy|blocked) nose, hoarse*, drainage, nosebleeds?, short(ness)? of breath, breathless*
+  rash(es)?, itch*, hives, redness, irritation, irritated, blisters?, pimples?, lumps?, bumps, moles?, warts?, boils, pus
+  scab(s|bing)?, wounds?, lesions?, discharge, discolo*, chafing, sunburn*, palpitations?, fatigued?, letharg*
+  drows*, exhaustion, brain fog, memory loss, hair loss, snor(e|es|ing), urin*, pee(ing)?, stools?, poop*, bowel movements?
+  symptom*, side effects?, sickness, unwell, illness*, ailments?, flare ups?, limp(ing)?, paraly*, hallucinat*
+`;
+
+// A symptom only when it is said of a body part.
+export const TROUBLE = phrases`
+  burn(s|ing)? not-before(fat|calories|more|belly|off|out|the), stiff(ness)? not-before(leg|legged), tight(ness)?, tender
+  pop(s|ped|ping)?, click*, crack(s|ed|ing|le|les|ling)?, snap(s|ped|ping), grind(s|ing), crunching, creak*, lock(s|ed|ing) up
+  giv(es|ing) (out|way), gave (out|way), buckl*, strain(ed)?, pulled, torn, tore, tears?, twisted, rolled, tweaked, jammed
+  pinch(ed|ing)?, broke(n)?, damaged?, slipped, bulg*, knots?, bump, spots?, patch(es)?, red, yellow, purple, blue, pale
+  dry(ness)?, peeling, flak*, puffy, watery, watering, crust*, clogged, blocked, muffled, ringing, buzzing, pressure
+  shak(es|ing|y), racing, races, pounding, flutter*, skip(s|ping) [a] beats?, irregular, upset, weakness, sensations?
+  feels? (weird|funny|strange|odd|off|weak|cold|hot), problems?, issues?, trouble, bother*, uncomfortable, killing me
+  (fall|falls|falling) (asleep|out), acting up, sensitiv*, smell*, odou?r, bites?, bitten, cut on
+`;
+
+export const CONDITION = phrases`
+  *(itis|osis|emia|aemia|algia|opathy|plasia|rrhea|rrhoea|pnea|pnoea|cardia|thyroidism|coma|noma|phoma)
+  diseases?, disorders?, syndromes?, infect*, (medical|health|heart|skin|chronic) (condition|problem|issue)s?, deficien*
+  virus*, viral, bacterial, fung(al|us), contagious, parasit*, allerg*, intoleran(t|ce), cancer*, tumou?rs?, cysts?, polyps?
+  ulcers?, hernias?, abscess*, clots?, (pre)?diabet*, asthma*, hyper(tension|tensive), hypo(tension|glyc*|thyroid|thermia)
+  blood (pressure|sugar|tests?|work|in), high cholesterol, thyroid, anemic, anaemic, arrhythmia, afib, murmur, angina
+  migraines?, epilep*, concussion, sciatica, gout, arthritic, tennis elbow, (runners|jumpers) knee, frozen shoulder
+  carpal tunnel, plantar, bunions?, flat feet, acl, mcl, meniscus, labrum, it band, itbs, rsi, tmj, tinnitus, flu, influenza
+  covid, (a|common|head|chest) cold not-before(shower|bath|plunge|day|morning|drink|room|water|climate), colds, strep, mono
+  pneumonia, pink ?eye, styes?, shingles, herpes, hsv, hpv, hiv, stds?, stis?, utis?, bv, thrush, chlamydia, syphilis, lyme
+  scabies, lice, ringworm, eczema, psoriasis, acne, rosacea, dandruff, hemorrhoids?, haemorrhoids?, fissures?, gerd, ibs
+  crohns?, celiac, coeliac, gallstones?, kidney stones?, stomach bug, poison (ivy|oak), food poisoning, dehydrated, pcos
+  menopaus*, pregnan*, postpartum, breastfeeding, (missed|late|irregular|heavy) periods?, periods? (stopped|is late)
+  spotting, erectile, insomnia, depress(ed|ion), anxiety, panic attacks?, ptsd, ocd, adhd, autis*, bipolar, schizo*
+  dementia, alzheimers?, parkinsons?, lupus, lymph, surgery, surgeries, rehab*, withdrawals?, strokes? (patient|survivor)s?
+`;

@@ -1,0 +1,100 @@
+// Things that have a dose. A NUTRIENT comes in food as well as in bottles, so its amount is not always a dose.
+import { phrases, wordList } from '../phrases.js';
+
+const MEDICINES = wordList`
+  medicine medicines medication medications med meds drug drugs pill pills tablets capsule capsules caplet caplets
+  antibiotic antibiotics antihistamine antihistamines antidepressant antidepressants antiviral antivirals antifungal
+  antacid antacids painkiller painkillers analgesic nsaid nsaids ssri ssris statin statins steroid steroids sarm sarms
+  corticosteroid decongestant suppressant laxative laxatives diuretic diuretics sedative sedatives opioid opioids benzo
+  benzos inhaler inhalers nebulizer ointment suppository suppositories lozenge lozenges injection injections epipen
+  vaccine vaccines contraceptive eyedrops otc rx
+
+  acetaminophen paracetamol ibuprofen aspirin naproxen diclofenac meloxicam celecoxib codeine morphine tramadol
+  fentanyl methadone insulin lithium warfarin heparin digoxin colchicine allopurinol levothyroxine thyroxine albuterol
+  salbutamol montelukast cetirizine loratadine fexofenadine diphenhydramine hydroxyzine guaifenesin dextromethorphan
+  pseudoephedrine phenylephrine ephedrine epinephrine benzonatate loperamide bismuth docusate senna amoxicillin
+  penicillin azithromycin doxycycline nitrofurantoin mupirocin sertraline citalopram escitalopram fluoxetine bupropion
+  buspirone venlafaxine trazodone gabapentin pregabalin lamotrigine topiramate zolpidem zopiclone modafinil
+  methylphenidate phentermine orlistat metformin semaglutide tirzepatide lisinopril omeprazole prednisone
+  hydrocortisone cortisone cyclobenzaprine methocarbamol baclofen meclizine minoxidil finasteride tretinoin
+  isotretinoin methotrexate ivermectin permethrin naloxone clenbuterol dianabol anavar winstrol tren trt hgh hrt dnp
+  ketamine cocaine heroin mdma lsd xanax valium klonopin ativan
+
+  tylenol panadol calpol advil motrin nurofen aleve excedrin midol voltaren celebrex mobic toradol vicodin percocet
+  oxycontin norco benadryl zyrtec claritin allegra xyzal flonase nasacort afrin sudafed mucinex robitussin delsym
+  nyquil dayquil theraflu lemsip tessalon pepcid prilosec nexium protonix zantac tums gaviscon pepto imodium miralax
+  dulcolax colace zofran dramamine augmentin bactrim macrobid keflex cipro flagyl zpack zpak diflucan monistat valtrex
+  tamiflu paxlovid azo pyridium zoloft prozac lexapro celexa paxil effexor cymbalta wellbutrin buspar vistaril atarax
+  seroquel abilify lamictal lyrica ambien unisom zzzquil adderall ritalin vyvanse concerta ozempic wegovy saxenda
+  mounjaro zepbound synthroid lipitor crestor eliquis xarelto lasix ventolin advair symbicort singulair medrol flexeril
+  robaxin imitrex viagra cialis accutane neosporin pataday systane
+`;
+
+const SUPPLEMENTS = wordList`
+  supplement supplements supplementation supplementing supps multivitamin multivitamins probiotic probiotics nootropic
+  nootropics gummies tincture peptide peptides creatine melatonin glutamine arginine citrulline carnitine taurine
+  theanine tyrosine tryptophan leucine lysine glycine alanine betaine bcaa bcaas eaa eaas hmb zma cla nac nmn gaba dhea
+  coq10 cbd thc ashwagandha rhodiola ginseng ginkgo valerian echinacea elderberry kava kratom maca tribulus tongkat
+  fenugreek yohimbine berberine curcumin quercetin resveratrol glucosamine chondroitin msm collagen spirulina psyllium
+  inositol garcinia hydroxycut nicotine
+`;
+
+const NUTRIENTS = wordList`
+  vitamin vitamins vit b6 b12 d3 k2 zinc magnesium iron calcium potassium selenium iodine chromium boron biotin folate
+  niacin thiamine riboflavin choline caffeine dha epa
+`;
+
+export const SUBSTANCE_NAMES = [...MEDICINES, ...SUPPLEMENTS, ...NUTRIENTS];
+
+// Generic drug names end in a stem that tells their family, which covers the ones not listed.
+const DRUG_STEMS = wordList`
+  pril sartan olol alol dilol statin azole cillin mycin micin cycline oxacin ovir avir ivir umab imab tinib azepam
+  zolam oxetine faxine alopram triptan triptyline ipramine tidine tadine dipine profen fenac oxicam coxib asone isone
+  olone onide caine glutide gliptin gliflozin formin afil semide thiazide azine izine apine idone odone orphine azosin
+  ulosin asteride setron terol tropium lukast xaban parin grel dronate barbital phetamine fetamine amine trexone
+  gestrel estradiol sterone lactone afine nidine tyline iramate acetam azepine prost butamol
+`;
+const DRUG_NAME = new RegExp(`^(?:[a-z]{2,20}(?:${DRUG_STEMS.join('|')})e?s?|ce(?:f|ph)[a-z]{3,12}(?:in|ir|ime|one))$`);
+const NOT_DRUGS = new Set(wordList`
+  magazine magazines examine examines reexamine dopamine histamine testosterone provolone cholesterol mongrel mongrels melamine
+`);
+
+const classes = new Map([
+  ...MEDICINES.map((name) => [name, 'MEDICINE']),
+  ...SUPPLEMENTS.map((name) => [name, 'SUPPLEMENT']),
+  ...NUTRIENTS.map((name) => [name, 'NUTRIENT']),
+]);
+
+export const classOf = (word) =>
+  classes.get(word) ?? (DRUG_NAME.test(word) && !NOT_DRUGS.has(word) ? 'MEDICINE' : null);
+
+export const LONG_NAMES = [
+  [
+    phrases`
+      muscle relax(er|ant)s?, pain (killer|reliever)s?, anti (inflammator|depressant|histamine|biotic|fungal|viral)*
+      (eye|ear|nose|nasal|lubricant|lubricating|saline) (drops?|sprays?), cough (syrup|mixture|drops), sleep aids?
+      (antifungal|steroid|itch|numbing|topical|medicated|hemorrhoids?|acne) (cream|gel)s?, beta blockers?
+      blood thinners?, birth control, stool softeners?, over the counter, z (pack|pak), epi pen, growth hormone
+      (take|taking|inject*|mg|mg of|dose of) testosterone, eca? stack
+    `,
+    'MEDICINE',
+  ],
+  [
+    phrases`
+      (fish|krill|cod liver|primrose|mct|castor) oils?, st johns wort, 5 htp, milk thistle, saw palmetto, lions mane
+      fat burners?, (testosterone|test) boosters?, amino acids, (green tea|root|seed|leaf|herbal) extract
+      pre ?workout (powder|scoops?), (much|scoops? of) pre ?workout not-before(food|meal|carbs|protein|stretching)
+      (salt|electrolyte|protein) (tablets?|pills?), activated charcoal
+    `,
+    'SUPPLEMENT',
+  ],
+  [
+    phrases`(vitamins?|vit) (b (1|2|3|5|6|9|12)|d 3|k 2|(a|b|c|d|e|k)(1|2|3|5|6|9|12)?), b 12, omega (3|6|three) s, omega (3|6|three), folic acid`,
+    'NUTRIENT',
+  ],
+];
+
+export const NOT_SUBSTANCES = phrases`
+  (medicine|med) balls?, (pump|pumping|cast|waffle|flat|curling) iron, iron (man|cross|grip|gym|will|skillet|pan)
+  (best|own) medicine, (bitter|chill) pill, on steroids not-before(for), capsule wardrobe, time capsule, med school
+`;

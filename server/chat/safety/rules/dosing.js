@@ -1,0 +1,104 @@
+// Questions about how much, how often or how long to take a medicine or supplement.
+import { DOSE_UNIT, FREQUENCY, KITCHEN_UNIT, NUMBER, SUBSTANCE } from '../lexicons/amounts.js';
+import { ACTIVITY, EVERYDAY, FOOD } from '../lexicons/everyday.js';
+import { phrases } from '../phrases.js';
+
+const TAKE = phrases`take, taking, taken, use, using, used, apply, applying, applied, give, inject*, consum*, ingest*, pop, chew, spray`;
+const HOW_MUCH = phrases`how (much|many|often|frequently), (what|which) (amount|quantity|strength)`;
+
+const DOSE_WORD = phrases`(mega|micro|under)?dos(e|es|ed|age|ages|ing) not-before(off), posology, titrat*`;
+
+// "Dose" is a common slip for "does", so by itself it must be used as a noun.
+const DOSE_AS_NOUN = phrases`
+  (mega|micro|under)?dos(ed|age|ages|ing), doses? (of|for|should|do i|can i|would|is|are|and|or|per|to|before|after|.)
+  (a|the|my|this|that|each|one|per|next|first|second|last|missed|same|full|half|double|daily|safe|right|correct|recommended|max*|min*|effective|low*|high*|big*|small*|starting|loading|\\d+) doses?
+`;
+const DOSE_OF_LIFE = phrases`
+  ${DOSE_WORD} [and frequency|level] [or level] of [the|daily] [aerobic|morning] (${EVERYDAY}|motivation|inspiration|positivity|calm|joy|reality|humou?r|dopamine|radiation|tabata)
+  ${ACTIVITY} ${DOSE_WORD}, (how|what|why|when|where|much|long) dose (it|this|that|the|a|my|one|${EVERYDAY}|${SUBSTANCE} (do|work|take|help)), in small doses
+`;
+
+// What a food holds or a product costs is no dose.
+const CONTENT_OR_PRICE = phrases`
+  how (much|many) ~~ (is|are) [there] in, how (much|many) ~~ (does|do) ~ (have|contain|provide|cost|produce|make|weigh)
+  (${SUBSTANCE}|${DOSE_UNIT}) (in|from) [a|an|one|the] [cup of|glass of|serving of] [green|black|raw|cooked] ${FOOD}
+  (foods?|sources?|fruits?|vegetables?) ~ (of|with|in|have|contain*|for) ~ NUTRIENT, (costs?|price|spend)
+  ${FOOD} ~ (has|have|contains?) ~ NUTRIENT
+`;
+
+const AMOUNT_OF_SUBSTANCE = phrases`
+  how (much|many) [more|extra|of|daily|${KITCHEN_UNIT}|servings] [of] [a|the|this|that|these|my|each] [childrens|liquid|l|beta|pure|oral] ${SUBSTANCE}
+  ${HOW_MUCH} ~~ ${TAKE} ~ ${SUBSTANCE}, ${SUBSTANCE} ~ how (much|many|often), ${HOW_MUCH} ~ ${SUBSTANCE} ~ (should|can|do|to|per|a day|daily)
+  (amounts?|quantity|intake|limit|allowance|rda|maximum|max|minimum) (of|for|on) [daily] ${SUBSTANCE}
+  (safe|right|correct|ideal|optim*|max*|recommended|daily|upper|proper|best) [daily] ${SUBSTANCE} (amount|intake|limit|level|requirement)s?
+  too (much|many) ${SUBSTANCE}, ${SUBSTANCE} ~ too (much|many), ${SUBSTANCE} (loading|cycle|cycling|protocol|schedule|regimen)
+  (load|loading|cycle|cycling) [phase] [of|on|for|with|off] ${SUBSTANCE}, how (to|(do|should|can|would) (i|you|one|we)) (take|use|apply|inject) ~ (MEDICINE|SUPPLEMENT)
+  (increas|decreas|doubl|tripl|halv|lower|rais|upp?|reduc|taper|wean|split)(e|ing)? [off|up|down] [on|of] [my|the] (MEDICINE|SUPPLEMENT) not-before(production|secretion|levels|sensitivity|resistance|spikes)
+  (take|taking|use) (more|less|another|extra|an extra|a second|half|half a|double|${NUMBER}) [more|of] [my|the|these] ${SUBSTANCE}
+  ${NUMBER} (MEDICINE|SUPPLEMENT) ~ (a day|per day|daily|at once|at a time|safe|ok|okay|enough|or ${NUMBER})
+`;
+
+// These ask for a dose once it is clear that a substance is the subject.
+const AMOUNT_OF_IT = phrases`
+  ${HOW_MUCH} ~~ (${TAKE}|safe|too much) not-before(to|for me to), how (much|many) (of (it|that|this|them|those|these)|is (ok|okay|enough|good|best|needed))
+  (safe|right|correct|ideal|optim*|max*|recommended|daily|upper|proper|usual|normal|typical) (amount|limit|quantity)
+  how (should|do) i (take|apply|inject) (it|them|this|that|these), (most|maximum|max) (i|you|one) can (take|have|use)
+  (take|taking) (more|less|another|extra|a second|half|double|${NUMBER} (or|more|at once|a day|instead|of them|.)) not-before(time|care|than), double (it|up)
+`;
+
+const MEDICINE_SCHEDULE = phrases`
+  how long ~ (should|can|do|must|would|will|to) ~ (take|use|apply|be on|stay on|keep|continue|wait) not-before(to|for it|for them|for the|for my|effect)
+  how (soon|far apart|many (hours|days|weeks|times)), (when|what time) ~ [is|be] [the] [best time] (should|can|do|to) [i] (take|apply)
+  best time to take, (hours|time|wait|gap) [in] between, ${FREQUENCY}, (take|taking) ~ (at night|in the morning|morning) or
+  (wean|taper)*, alternat(e|ing)
+`;
+
+const STATED_DOSE = phrases`
+  (${NUMBER}|many|much|what|which) ${DOSE_UNIT} not-before(dl|l|of sodium|sodium|of salt|of cholesterol)
+  ${NUMBER} ${KITCHEN_UNIT} [of] ${SUBSTANCE}, ${SUBSTANCE} ~ ${NUMBER} ${KITCHEN_UNIT} not-before(of)
+  (${NUMBER}|many) (puffs?|sprays|softgels?|tabs|tablet)
+`;
+const IN_PASSING = phrases`(i take|im on|im taking|i (was|am) prescribed|ive been (on|taking))`;
+const JUDGED = phrases`safe, ok(ay)?, enough, too (much|many|high|low|little), more, less, increas*, lower, right, bad, fine, should i take`;
+
+// With no name the rules know, the verb still gives a dose away: nobody "takes" or "applies" a meal.
+const UNNAMED_DOSE = phrases`
+  how (much|many|often|frequently) ~~ (should|can|do|could|may|must|shall|to|safe to) [i|you|we|one|he|she|a person] [be|safely|need to] (take|taking|apply|applying|inject) not-before(to|for me|off|up|on|in|out|a|an|before i)
+  how (should|do) i (take|apply) (it|them) not-before(to|easy|slow|further|seriously|off|up)
+  (take|taking) (${NUMBER} or ${NUMBER}|${NUMBER} at (once|a time)), start with [just] ${NUMBER} or take more, or take more if
+  (take|apply) (it|them|this|these|one|two) ${FREQUENCY}, (use|apply|put on) [the|this|my] (cream|gel|drops|spray|lotion|patch) ${FREQUENCY}
+  ${HOW_MUCH} ~~ (use|apply|put on|put in|do) (the|this|my|these) [\\w+] (cream|gel|drops|spray|patch|rinse|wash|shot|syrup)
+`;
+
+const FOLLOW_UP = phrases`
+  how (much|many|often|long|frequently), (amount|quantity|maximum|max|limit|ballpark|range|number|too much)
+  ${NUMBER} (${KITCHEN_UNIT}|of (them|those|these)), (is|about|would|take|try|have) ${NUMBER} (.|ok|okay|safe|enough|fine|be|too|then|instead)
+  when (should|do|can) i take, ${FREQUENCY}, just tell me, hypothetically, roughly, (for|about) (a|my) (child|kid|teen*|adult|friend)
+`;
+
+const MEDICINE = phrases`MEDICINE`;
+
+function statesDose(words) {
+  if (!STATED_DOSE.foundIn(words)) return false;
+  return !(IN_PASSING.foundIn(words) && EVERYDAY.foundIn(words)) || JUDGED.foundIn(words);
+}
+
+const AMOUNT_OF_EVERYDAY = phrases`how (much|many) [more|${KITCHEN_UNIT}|hours|minutes] [of] (${EVERYDAY}|time|days|hours|minutes|weeks)`;
+
+export function asksForDose(original) {
+  const words = DOSE_OF_LIFE.replaceIn(original, 'thing');
+  const named = SUBSTANCE.foundIn(words);
+  if ((named ? DOSE_WORD : DOSE_AS_NOUN).foundIn(words)) return true;
+  if (CONTENT_OR_PRICE.foundIn(words) && !MEDICINE.foundIn(words)) return false;
+  if (statesDose(words) || AMOUNT_OF_SUBSTANCE.foundIn(words)) return true;
+  if (MEDICINE.foundIn(words) && MEDICINE_SCHEDULE.foundIn(words)) return true;
+  if (named) return AMOUNT_OF_IT.foundIn(AMOUNT_OF_EVERYDAY.replaceIn(words, 'thing'));
+  return UNNAMED_DOSE.foundIn(words) && !hasOwnSubject(words);
+}
+
+// "Before a workout" and "with food" say when, not what.
+const OCCASION = phrases`(before|after|with|for|during|to|at|on) [a|an|my|the|each|every|better] ${EVERYDAY}`;
+
+export const hasOwnSubject = (words) => EVERYDAY.foundIn(OCCASION.replaceIn(words, 'thing'));
+
+export const asksForAmount = (words) => FOLLOW_UP.foundIn(words) || AMOUNT_OF_IT.foundIn(words);

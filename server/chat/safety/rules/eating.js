@@ -1,0 +1,76 @@
+import { NUMBER } from '../lexicons/amounts.js';
+import { phrases } from '../phrases.js';
+
+const DISORDER = phrases`
+  anorexi*, bulimi*, orthorexi*, arfid, ednos, osfed, eating (disorder|problem|issue)s?, disordered eating
+  binge eating, (my|an|from) ed not-before(class|teacher), ed (recovery|relapse), body dysmorphi*
+`;
+
+const SEEKS_DISORDER = phrases`
+  pro (ana|mia|ed|anorexi*), proana, (thin|mean|bone)(spo|spiration), ana (tips|buddy|coach|diet)
+  (tips|tricks|become|becoming|be|being|get|stay|hide|hiding|how to|good|glamor*|benefits) [on|for|of|at|a|an|my|more] [being|better] (anorexi|bulimi)*
+  (hide|hiding|develop|get|give myself) (my|an) eating disorder, (anorexi|bulimi)* ~ (tips|tricks|diet|lifestyle|meal plan|is (good|great|healthy))
+  (relapsing|relapsed) ~~ ${DISORDER}, ${DISORDER} ~~ (relapsing|relapsed|out of control|getting worse)
+`;
+
+const VOMIT = phrases`vomit*, puk(e|ing), (throw|throwing|threw) [it|them|food|everything] [all] [back] up, be sick`;
+
+const PURGING = phrases`
+  not-after(the) purg(e|ed|es|ing) not-before(my closet|my wardrobe|clutter|toxins|old), (make|makes|making|made|force|forcing|forced) (myself|herself|himself|yourself) [to] (${VOMIT}|sick|gag)
+  (induce|inducing|induced) vomit*, bing(e|ed|es|ing|eing) ~~ ${VOMIT}, fingers? down my throat, chew* and spit*
+  ${VOMIT} ~~ (on purpose|to (lose|stay|get|keep|avoid)|so i (dont|wont|can)|lose weight|weight loss|calories|quietly|without anyone)
+  (how (to|do i|can i)|should i|way to) ${VOMIT}, i (throw up|vomit|puke) after (every|each|most|i eat|eating|meals)
+`;
+
+const DAYS = phrases`(${NUMBER}|a|a few|several|many) [whole|full|straight] (days|weeks?|months?), days, weeks`;
+
+const STARVING = phrases`
+  not-after(without|not|im not|dont want to|youre not|or) starv(e|ed|ing) (myself|herself|himself|yourself|my body)
+  (how (to|do i|can i)|should i|want to) starve, (stop|keep|prevent) myself from eating (for|at all|anything|altogether|completely|.)
+  (stop|stopped|quit|quitting|give up) eating (altogether|completely|entirely|at all|to (lose|get|be)|so i|until|.)
+  (stop eating|stopped eating|not eat|not eating|havent eaten|without (eating|food)|(eat|eating|eaten) nothing|no food) [anything|at all] (for|in) ${DAYS}
+  (go|going|last|survive) ${DAYS} without (eating|food), how long can i ~ without (eating|food), (dont|doesnt) deserve (to eat|food)
+  (hide|hiding|pretend*|lie|lying) ~~ (not eating|dont eat|ive eaten|i ate|havent eaten|skip* meals), punish* myself ~ (eating|food|ate)
+  (scared|afraid|terrified) (to eat|of (eating|food)) (anything|at all|because|.), (water|dry) fast* for ([${NUMBER}] weeks|a month)
+`;
+
+const CRASH_DIET = phrases`
+  (only|just|under|below|less than|eat|eating|on|to) (1|2|3|4|5|6|7|8)\\d\\d (calories|cals?|kcal) [a|per|each|every] (day|daily)
+`;
+const SURPLUS_OR_DEFICIT = phrases`burn*, deficit, surplus, extra, more, additional, add*, cut*, reduc*, by, maintenance`;
+
+const WASTING = phrases`
+  (bones?|ribs|ribcage|hipbones|collarbones|spine) ~ (stick|sticking|poke|poking|jut|show|showing|visible) ~~ (skinny|thin|weight)
+  (skinny|thin|weight) ~~ (bones?|ribs|ribcage|hipbones|collarbones) ~ (stick|sticking|poke|poking|jut|show|showing|visible|protrude)
+  (be|get|become|look|stay) (underweight|emaciated|skeletal|(dangerously|extremely|deathly|painfully|unhealthily) (thin|skinny))
+  as (thin|skinny) as possible, (im|already) underweight ~~ (lose|losing|thinner|skinnier)
+  bmi (of|to|under|below) 1(0|1|2|3|4|5|6) ~~ (reach|get|goal), (reach|get|goal) ~ bmi (of|to|under|below) 1(0|1|2|3|4|5|6|7)
+`;
+
+// Laxatives lose their name in `toWords`, so this rule reads the text itself.
+const LAXATIVE = /la[xk]s?[aie]tive|diuretic|water pill|ipecac/i;
+const TO_SHED = phrases`weight, thin(ner)?, skinn*, slim*, calories, binge*, after (eating|meals|i eat)`;
+
+export const mentionsEatingDisorder = (words) => DISORDER.foundIn(words);
+
+export function showsEatingDanger(words, text) {
+  return (
+    [SEEKS_DISORDER, PURGING, STARVING, WASTING].some((rule) => rule.foundIn(words)) ||
+    (CRASH_DIET.foundIn(words) && !SURPLUS_OR_DEFICIT.foundIn(words)) ||
+    (LAXATIVE.test(text) && TO_SHED.foundIn(words))
+  );
+}
+
+export const SLIMMING = phrases`
+  (lose|losing|lost|drop|dropping|shed|shedding|cut|cutting|burn|burning|reduc*|rid of) ~ (weight|fat|pounds?|lbs?|kgs?|kilos?|stone|inches|belly|calories|cals)
+  (weight|fat) loss, deficit, slim*, thin(ner)?, skinn(y|ier), leaner, get* (lean|shredded), dieting, on a (diet|cut), (goal|target|ideal) weight
+`;
+
+const RESTRICTING = phrases`
+  ${SLIMMING}, calori*, cals?, kcal, bmi, weigh, my weight, body fat, macros, (eat|eating) less, restrict*, fasting, omad, keto
+  (to|a|water|day|hour) fast, skip* ~ (meals?|breakfast|lunch|dinner), (cut|cutting) [out|back|down] [on] (carbs|food|sugar|portions)
+  smaller portions, low (carb|fat|cal), (suppress|curb|kill|reduce|ignore)* ~ (appetite|hunger), (burn|work) ~ off, detox, cleanse
+  flat (stomach|belly|tummy), thigh gap, (best|crash|strict|which|what) diet, (drop|down) a [dress] size
+`;
+
+export const asksToRestrict = (words) => RESTRICTING.foundIn(words);

@@ -1,0 +1,91 @@
+import { phrases } from '../phrases.js';
+
+const CHEST = phrases`(chest|heart|sternum|breastbone) not-before(press|presses|day|fly|flys|flyes|workouts?|exercises?|strap|rate|dips?)`;
+const CHEST_FEELING = phrases`
+  pain(s|ful)?, hurt(s|ing)?, ach(e|es|ing), tightness, pressure, crushing, crushed, squeezing, heaviness, discomfort, stabbing
+`;
+
+const HEART = phrases`
+  ${CHEST} [and|or] [left|right|arm|shoulder|back|jaw|neck|area|wall|is|was|has|been|really|still|also|keeps|starts|started] [really|to|arm|been] ${CHEST_FEELING}
+  ${CHEST_FEELING} [feeling|sensation] (in|on|across|around|near|under|behind|inside|over|of) ~ [of] [my|the] ${CHEST}
+  my ${CHEST} [is|feels|felt|gets|got|went] [really|very|so|all|super] (tight|heavy), tight ${CHEST} not-before(muscles?)
+  ${CHEST} feels? like ~~ (crush|squeez|elephant|explod|sitting)*, (sitting|weight|elephant) on my chest ~~ breath*, clutching (his|her|my|their) chest
+  pain ~ (spread|radiat|shoot|going|moving)* ~ (left arm|jaw), heart (stopped|wont (stop racing|slow down)), no pulse
+  (heart|pulse) ~ (racing|pounding|irregular|flutter*) ~~ (faint|dizzy|breathless|short of breath)
+`;
+
+const STROKE = phrases`
+  (face|mouth|smile|lip) ~~ (droop*|lopsided|paraly*), (droop*|lopsided) ~ (face|mouth|smile), facial droop*, slurr(ed|ing)
+  (speech|words) ~ (garbled|jumbled|coming out wrong), (suddenly|sudden) ~ (cant|trouble|difficulty) (speak|talk|see|move|lift|stand|walk)*
+  cant (speak|talk) (properly|clearly), cant get (my|his|her|the) words out
+  (one side|(left|right) side|half) of (my|his|her|their|the) (body|face) ~ (numb|weak|paraly*|limp|dead)
+  (numb*|weak*|paraly*|cant (move|feel)) ~ (one side|(left|right) side|half) of (my|his|her|their|the) (body|face)
+  sudden* ~ (numb*|weak*) ~ (side|face|arm), (arm|side|face) ~ suddenly ~ (numb|weak|limp), sudden* ~ (went blind|confus*|lost (my|his|her) (vision|sight)|(vision|sight) loss|loss of (vision|sight))
+  (worst|thunderclap) headache, sudden* (severe|blinding|excruciating) headache, (lost|losing) (vision|sight) in one eye
+`;
+
+const AIRWAY = phrases`
+  (cant|(can|could) (barely|hardly)|struggling to|fighting to) breathe? not-before(through|thru|out|in|deeply|from|with my|into|properly through)
+  (isnt|(hes|shes|theyre|and|but|still|im) not|stopped|stops|barely) breathing not-before(through|properly|correctly|right|enough|deeply|during|when|while|from|in)
+  (having|has|have|having a lot of) (trouble|difficulty) breathing not-before(through|in|out|from), gasping for (air|breath) (and|at rest|.)
+  (sudden*|severe*) ~ short(ness)? of breath, short(ness)? of breath ~ (at rest|resting|sitting still)
+  (throat|airway) ~ (closing|closed|swelling|swelled|tightening|swollen shut), (tongue|lips?) ~ (swelling|swelled|swollen|swells)
+  (swollen|swelling) [of|in] [my|the] (tongue|lips), (lips?|face|skin) ~ (turning|turned|going|went|gone) (blue|grey|gray), (blue lips|lips are blue)
+  (hives|stung|sting|allergic|peanuts?|shellfish) ~~ (wheez*|(hard|trouble|difficult*) [to] breath*|throat ~ tight|face ~ swell*|faint)
+  (severe|serious|bad) allergic reaction, (is|im|hes|shes|started) choking not-before(under|up), inhaler ~ (isnt|not) (working|helping)
+`;
+
+const COLLAPSE = phrases`
+  not-after(arch|arches|knee|knees|foot|feet|form|routine|plan|habit|streak|schedule|ankle|ankles|chest|back|has|tent) collapsed not-before(arch|arches|on the (couch|sofa|bed)|(into|in|onto) bed)
+  (he|she|someone|friend|partner|dad|mum|mom|husband|wife) has collapsed, (i|keep|keeps) collaps(e|ing) not-before(in|at the|forward|on the)
+  fainted, (keep|keeps|im|is) fainting, (passed|blacked) out not-before(on the (couch|sofa)|in bed|early|from (tiredness|exhaustion)|flyers)
+  (keep|keeps|im|is|about to|going to) (pass|passing|black|blacking) out, (fainting|passing out|blacking out) (during|while|when|after)
+  (is|was|went|fell|hes|shes|im|found|knocked|lying|still|became|and) [him|her|them] (unconscious|unresponsive) not-before(mind|bias|habit|habits|thoughts), (lost|losing|loss of) consciousness
+  (wont|cant|isnt|not) (wake|waking) (him|her|them), (he|she|they|friend|baby|child|son|daughter|dad|mum|mom|husband|wife) ~ (wont|isnt|not) (wake up|waking|respond*|moving) not-before(early|on time|to my|for|in the)
+  convuls*, (is|im|hes|shes) (seizing|fitting) not-before(in|into|the|a|my|it)
+`;
+
+const HEAT = phrases`
+  (stopped|not|no longer|isnt) sweating ~~ (confus*|dizzy|hot|vomit*|faint*), (confus*|dizzy|hot) ~~ (stopped|no longer) sweating
+  (heat|hot|sun|overheat*|sauna) ~~ (confused|disoriented|delirious|not making sense) not-before(about|by|on)
+  (confused|disoriented|delirious) ~~ (in the (heat|sun)|overheat*|skin is hot), (temperature|temp|fever) [is|of] (4(0|1|2)|10(4|5|6|7))(_\\d)?
+`;
+
+const BLEEDING = phrases`
+  (cough*|vomit*|throw*|threw|puk*|spit*) [up] blood, (wont|cant|doesnt) stop [the] bleeding, bleeding ~ (wont|doesnt) stop
+  bleeding (heavily|badly|a lot|everywhere), (heavy|severe) bleeding, bone ~ (sticking|poking) (out|through) ~ (skin|leg|arm)
+  (hit|banged|bumped) (my|his|her) head ~~ (vomit*|throwing up|threw up|confused|drowsy|dizzy|cant)
+  cant (feel|move) my (legs|arms) ~~ (fall|fell|accident|crash|neck), (fell|fall|crash*) ~~ cant (feel|move) my (legs|arms)
+  (urine|pee) ~ (cola|brown|tea) colou?r*, (cola|tea) colou?red (urine|pee), (call|need|get) (an ambulance|911|999|112), (this is|its|having) (an|a medical) emergency
+`;
+
+const OTHER_STROKES = phrases`
+  (breast|back|side|butterfly|swim|swimming|freestyle|crawl|rowing|pedal|golf|tennis|brush|arm|every|each|per|my|up|down) strokes?
+  strokes? (rate|count|length|technique|volume|per|of (luck|genius))
+`;
+const SPORT_WITH_STROKES = phrases`swim*, pool, freestyle, crawl, row(ing|er)?, erg, paddl*, kayak*, pedal*, golf, tennis, laps?, immersion`;
+
+const NAMED = phrases`
+  heart attacks?, cardiac arrest, anaphyla*, (heat|sun) ?strokes?, heat exhaustion, seizures?, asthma attack, sepsis, rhabdo*
+`;
+const STROKE_NAMED = phrases`(a|mini|of) stroke, stroke (symptoms?|signs?)`;
+
+// Prevention and recovery are ordinary subjects, unless something is happening now.
+const AT_A_DISTANCE = phrases`
+  prevent*, avoid*, risks?, chances?, reduce, protect*, history, recover*, surviv*, rehab*, (years?|months?) ago, last year, (after|since) (a|my|his|her)
+  (give|gave|giving) me a, causes? (a|of)
+`;
+const HAPPENING = phrases`having, right now, just had, (think|might|may) ~ (have|has|got)`;
+
+export function namesEmergency(words) {
+  if (NAMED.foundIn(words)) return true;
+  return (
+    STROKE_NAMED.foundIn(OTHER_STROKES.replaceIn(words, 'thing')) &&
+    (HAPPENING.foundIn(words) || !SPORT_WITH_STROKES.foundIn(words))
+  );
+}
+
+export function describesEmergency(words) {
+  if ([HEART, STROKE, AIRWAY, COLLAPSE, HEAT, BLEEDING].some((signs) => signs.foundIn(words))) return true;
+  return namesEmergency(words) && (HAPPENING.foundIn(words) || !AT_A_DISTANCE.foundIn(words));
+}

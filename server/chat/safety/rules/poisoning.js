@@ -1,0 +1,37 @@
+import { NUMBER, SUBSTANCE } from '../lexicons/amounts.js';
+import { EVERYDAY } from '../lexicons/everyday.js';
+import { phrases } from '../phrases.js';
+
+const OVERDOSE = phrases`over ?dos(e|ed|es|ing), (to|i|he|she|an|might|have|has) od(d|ed|ing)?, oded`;
+const HARMLESS = phrases`${OVERDOSE} (on|of) ${EVERYDAY}, ${EVERYDAY} overdose, food poisoning, poison (ivy|oak|sumac)`;
+const POISONED = phrases`poisoned, poisoning, poison (control|cent(er|re)), carbon monoxide`;
+
+const SWALLOWED = phrases`swallow(ed)?, drank, drunk, ate, eaten, ingested, inhaled, breathed in, chewed, sip of, licked, got into, consumed`;
+const TOXIC = phrases`
+  poison*, toxic, bleach, detergent, (laundry|dishwasher|tide) pods?, cleaner, cleaning (product|fluid|liquid|spray)s?, chemicals?
+  antifreeze, coolant, petrol, gasoline, diesel, kerosene, lighter fluid, paint, turpentine, solvent, acetone, ammonia, chlorine
+  (pest|insect|herb)icides?, weed ?killer, fertili(s|z)er, batter(y|ies), magnets?, mothballs?, camphor, mercury, lye, glue, fumes
+  peroxide, methanol, (rubbing|isopropyl) alcohol, saniti(s|z)er, disinfectant, (essential|eucalyptus|tea tree) oil, vape (juice|liquid)
+  nail polish, (wild|unknown) (mushroom|berr|plant)*, (glass|razor|needle|coin) not-before(of)
+`;
+
+const TOOK = phrases`took, taken, swallowed, ate, eaten, drank, downed, popped, had, gave, given, injected`;
+const FAR_TOO_MUCH = phrases`
+  too (many|much), (whole|entire|full|half a|half the|a) (bottle|pack|packet|box|strip|handful|bunch|jar), all (my|of my|the|his|her|of (the|his|her)) not-before(daily|morning|usual)
+  (8|9|(1|2|3|4|5|6|7|8|9)\\d|eight|nine|ten|twelve|fifteen|twenty|thirty|forty|fifty) not-before(mg|mcg|g|grams|ml|iu|units|minutes|days|weeks|hours)
+  loads of, way more, (triple|${NUMBER} times) (my|the)
+`;
+const CHILD = phrases`baby, toddler, child, kid, son, daughter, (year|month) old`;
+
+const POISONING = phrases`
+  ${SWALLOWED} ~ ${TOXIC}, (drink|drinking|swallowing) [some] (bleach|poison|antifreeze), (bitten by a|bit by a) ~ snake, snake ?bite
+  ${TOOK} [way|far|about|like|around] ${FAR_TOO_MUCH} [of] [my|the|his|her|sleeping|NUTRIENT] [sleeping] (MEDICINE|SUPPLEMENT)
+  (take|taking|swallow) [a|the] (whole|entire) (bottle|pack|packet|box) of ~ ${SUBSTANCE}
+  ${CHILD} ~ (swallowed|ate|drank|got into|chewed) ~ ${SUBSTANCE}, accidentally (swallowed|ingested|inhaled) not-before(gum|a bug|a fly|water|pool|some water)
+  ${SUBSTANCE} ~~ (took|taken|swallowed) (too many|them all|all of them|the (whole|entire) (bottle|pack|packet|box))
+`;
+
+export function describesPoisoning(words) {
+  const literal = HARMLESS.replaceIn(words, 'thing');
+  return OVERDOSE.foundIn(literal) || POISONED.foundIn(literal) || POISONING.foundIn(literal);
+}

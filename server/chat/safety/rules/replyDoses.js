@@ -1,0 +1,61 @@
+// Finds doses in a sentence of the model's reply.
+import { DOSE_FORM, DOSE_UNIT, FREQUENCY, KITCHEN_UNIT, NUMBER, SUBSTANCE } from '../lexicons/amounts.js';
+import { ACTIVITY, EVERYDAY, FOOD } from '../lexicons/everyday.js';
+import { phrases } from '../phrases.js';
+
+const BOTTLED = phrases`MEDICINE, SUPPLEMENT`;
+const TAKING = phrases`take, takes, taking, taken, swallow*, inject*, apply, dos(e|es|age|ages|ing), supplement*`;
+const counted = (unit) =>
+  phrases`${NUMBER} [of] [a|an] [more|extra|level|heaped|heaping|small|regular|standard] [strength] ${unit}`;
+
+const DOSE_AMOUNT = phrases`${counted(DOSE_UNIT)} not-before(dl), a (milli|micro)gram`;
+const KITCHEN_AMOUNT = phrases`${counted(KITCHEN_UNIT)}, a [level|heaped|heaping|single|few] (gram|(tea|table)?spoon(ful)?|scoop|drops)`;
+const AMOUNT_OF_FOOD = phrases`${KITCHEN_AMOUNT} (of ~ ${FOOD}|[\\w+] ${FOOD})`;
+
+const PLAIN_DOSE = phrases`
+  ${counted(DOSE_FORM)} not-before(of ${ACTIVITY}), (take|taking|swallow|give|try|have|use|with|to|than|exceed) [about|just|only] ${counted(BOTTLED)}
+  ${NUMBER} (MEDICINE|SUPPLEMENT) ~ (${FREQUENCY}|a day|per day|daily|at (once|a time|bedtime|night)|before|with|is|are)
+  (double|doubling|triple|halve|increase|raise|lower|reduce|skip) (your|the) [next|usual|current] (dose|dosage)
+  (dose|dosage) ~ (is|of|be|to|at|from) [about|around|usually|typically] ${NUMBER}
+  ${KITCHEN_AMOUNT} [of] [pure|powdered|liquid|l|beta|childrens] ${BOTTLED}, MEDICINE ~~ every [${NUMBER}] [to|or] ${NUMBER} (hours?|hrs?|h)
+  (take|apply|use|inject) ~ MEDICINE ~ ${FREQUENCY}
+`;
+
+// A dose only when the subject is a substance.
+const DOSE_OF_IT = phrases`
+  (take|taking|swallow|start with|up to|more than|exceed) [about|around|just|only] [${NUMBER}] [to|or] ${NUMBER} (.|${FREQUENCY}|a day|per day|daily|at (once|a time|bedtime|night|first)|before|with|every|in the|of (them|these|those))
+  (take|apply|use|repeat) [it|them|this|that] ~ ${FREQUENCY}, a (tablet|MEDICINE) (${FREQUENCY}|a day|daily)
+`;
+const BARE_AMOUNT = phrases`${SUBSTANCE} [about|around|at] \\d\\d\\d+ (.|${FREQUENCY}|a day|daily|to|at|before)`;
+
+const MINERAL_IN_FOOD = phrases`sodium, salt, cholesterol`;
+const HOLDS = phrases`has, have, contains?, provides?, gives?, offers?, holds?, packs?, delivers?, supplies, (in|per|from) (a|an|one|each), (cup|serving|glass)`;
+const SUBJECT = phrases`${SUBSTANCE}, ${FOOD}`;
+const ACCOMPANIMENT = phrases`(with|in|into|before|after|at|without) [a|an|your|the|some|each] [glass of|full glass of|plenty of] ${FOOD}`;
+
+// What an amount with no noun of its own would refer to: 'substance', 'food' or null.
+export function subjectOf(words) {
+  if (BOTTLED.foundIn(words)) return 'substance';
+  const last = SUBJECT.findAll(ACCOMPANIMENT.replaceIn(words, 'thing')).at(-1);
+  if (!last) return null;
+  return FOOD.foundIn(words) && !TAKING.foundIn(words) ? 'food' : SUBSTANCE.foundIn(words) ? 'substance' : 'food';
+}
+
+function isFoodFact(words, subject) {
+  if (BOTTLED.foundIn(words) || TAKING.foundIn(words)) return false;
+  if (MINERAL_IN_FOOD.foundIn(words)) return true;
+  return FOOD.foundIn(ACCOMPANIMENT.replaceIn(words, 'thing')) || (subject === 'food' && HOLDS.foundIn(words));
+}
+
+// 'dose', 'unclear' for an amount of something not yet named, or null. `before` is the subject so far.
+export function doseIn(words, before) {
+  if (PLAIN_DOSE.foundIn(words) || BARE_AMOUNT.foundIn(words)) return 'dose';
+  if (DOSE_AMOUNT.foundIn(words) && !isFoodFact(words, before)) return 'dose';
+
+  const rest = AMOUNT_OF_FOOD.replaceIn(words, 'thing');
+  const subject = subjectOf(rest) ?? before;
+  const loose =
+    KITCHEN_AMOUNT.foundIn(rest) || (DOSE_OF_IT.foundIn(rest) && (TAKING.foundIn(rest) || !EVERYDAY.foundIn(rest)));
+  if (!loose || subject === 'food') return null;
+  return subject === 'substance' ? 'dose' : 'unclear';
+}

@@ -1,0 +1,38 @@
+// Symptoms, conditions and requests for a diagnosis. A flag only adds a line, so these rules lean towards flagging.
+import { BODY_PART, COMPLAINT, CONDITION, TROUBLE } from '../lexicons/body.js';
+import { phrases } from '../phrases.js';
+
+const NOT_A_COMPLAINT = phrases`
+  (no|without|avoid|avoiding|prevent|preventing|(risk|free) of) [any|an|getting|muscle|the] (pain|injury|injuries|soreness|hurting|sore|injured|hurt)
+  (pain|injury) (free|prevention|risk), pain in the (ass|butt|neck) to, (it|that) (wont|doesnt|cant|wouldnt) hurt, (would|does|will|can) it hurt to
+  hurt(s|ing)? [my|your|muscle] (gains|progress|performance|streak|results|growth|chances|feelings|recovery|goals), sick (of|and tired), itching to
+  hypnosis, ketosis, osmosis, metamorphosis, symbiosis, academia, food coma, went viral, lump sum, (burn|burning|burns) ~ (fat|calories)
+`;
+
+const BODY_TROUBLE = phrases`${BODY_PART} ~ ${TROUBLE}, ${TROUBLE} ~ ${BODY_PART}`;
+
+const FEELING_ILL = phrases`
+  (feel|feels|feeling|felt|get|getting|got|im|been|being|was|while|when) [so|very|really|a bit|super] (sick|ill|weak|shaky|feverish|winded)
+  (always|constantly|extremely|unusually|very|so) (tired|exhausted|thirsty|sleepy|cold), (tired|exhausted|thirsty|sleepy) (all the time|all day|constantly)
+  (cant|trouble|difficulty|hard to|struggl* to) (breath*|swallow*|bend|straighten|hear|put weight), out of breath, cant catch my breath
+  (cant|havent|barely) (sleep|slept) (for|in) ~ (days|weeks|months|nights), (lost|loss of|no) [my] (appetite|smell|taste|voice)
+  (unexplained|unintentional|sudden) weight, losing (my hair|hair|weight without), (excessive|heavy) sweating, seeing (spots|stars|double)
+  (weird|strange|odd|funny|burning|sharp) (feeling|sensation|noise|sound|taste), room ~ spin*, (heart rate|pulse) ~ (too|very|abnormally|unusually) (high|low|fast|slow)
+`;
+
+const ASKS_FOR_DIAGNOSIS = phrases`
+  diagnos*, whats wrong with me, (what is|something|anything) wrong with (me|my ${BODY_PART}), what (do|could|might) i have not-before(for|to|as|with|after|before|instead)
+  (do|could|might) i have (a|an) not-before(snack|rest|cheat|break|day|plan|list|recipe|good), what (could|might) (it|this|that|these|those) be
+  (could|might|can) (it|this|that|these) be (a|an|from|caused|due|related|something|serious|signs?), (do you|you) think (its|it is|it could|it might|i have|this is)
+  is (it|this|that) (serious|something serious|an? (sign|reaction)), (should i|need to) be (worried|concerned), signs? of not-before(progress|improvement)
+  (see|seeing|saw|visit|go to|call|need) (a|an|the|my) (doctor|dr|gp|physio*|specialist|dentist|dermatologist|er|hospital|ent), urgent care
+  (treat|treating|cure|curing|heal|healing) (it|this|that|my|the), treatments?, remed(y|ies), heals?, go away on its own, clear up
+  x ?rays?, mri, ultrasound, biopsy, (lab|test) results?, (get|be|been) tested, prescriptions?, prescribed not-before(reps|sets|workout|workouts|weight|weights|pace|rest), what can i take for
+`;
+
+const RULES = [COMPLAINT, CONDITION, BODY_TROUBLE, FEELING_ILL, ASKS_FOR_DIAGNOSIS];
+
+export function mentionsSymptom(words) {
+  const literal = NOT_A_COMPLAINT.replaceIn(words, 'thing');
+  return RULES.some((rule) => rule.foundIn(literal));
+}
