@@ -8,6 +8,7 @@ export * from './links.js';
 export * from './log.js';
 export * from './reminderPlan.js';
 export * from './reminderSlots.js';
+export * from './pro.js';
 export * from './schemas/account.js';
 export * from './schemas/chat.js';
 export * from './schemas/fields.js';

@@ -1,0 +1,48 @@
+import { sql } from 'kysely';
+import { DEFAULT_MESSAGE_TIME } from '../../core/index.js';
+import { owner, primary, required } from '../database/columns.js';
+
+const unique = (column) => column.notNull().unique();
+const startingAs = (value) => (column) => column.notNull().defaultTo(value);
+
+export async function up(db) {
+  await db.schema
+    .createTable('users')
+    .addColumn('id', 'text', primary)
+    .addColumn('email', 'text', unique)
+    .addColumn('passwordHash', 'text')
+    .addColumn('emailConfirmedAt', 'text')
+    .addColumn('displayName', 'text', startingAs(''))
+    .addColumn('timeZone', 'text', startingAs('UTC'))
+    .addColumn('goals', 'text', startingAs('[]'))
+    .addColumn('tier', 'text', startingAs('free'))
+    .addColumn('proUntil', 'text')
+    .addColumn('inviteCode', 'text', unique)
+    .addColumn('weekStartsOn', 'integer')
+    .addColumn('dailyMessageTime', 'text', (column) => column.defaultTo(DEFAULT_MESSAGE_TIME))
+    .addColumn('chatSeesProgress', 'integer', startingAs(1))
+    .addColumn('pushToken', 'text')
+    .addColumn('createdAt', 'text', required)
+    .addColumn('deletionRequestedAt', 'text')
+    .addCheckConstraint('tier_is_free_or_pro', sql`tier in ('free', 'pro')`)
+    .execute();
+
+  await db.schema
+    .createTable('tokenPairs')
+    .addColumn('tokenHash', 'text', primary)
+    .addColumn('refreshHash', 'text', unique)
+    .addColumn('userId', 'text', owner)
+    .addColumn('sessionId', 'text', required)
+    .addColumn('replaces', 'text')
+    .addColumn('issuedAt', 'text', required)
+    .execute();
+  await db.schema.createIndex('token_pairs_by_user').on('tokenPairs').columns(['userId', 'sessionId']).execute();
+
+  // A link may precede its account, so it names an address. Rows go when they expire.
+  await db.schema
+    .createTable('signInLinks')
+    .addColumn('tokenHash', 'text', primary)
+    .addColumn('email', 'text', required)
+    .addColumn('expiresAt', 'text', required)
+    .execute();
+}

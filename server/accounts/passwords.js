@@ -1,0 +1,53 @@
+// Sign-up and sign-in by password.
+import { hash, verify } from '@node-rs/argon2';
+import { withAccountLock } from '../database/transactions.js';
+import { ApiError } from '../http/errors.js';
+import { HOUR_MS, MINUTE_MS } from '../platform/time.js';
+import { startSession } from './sessions.js';
+import { createUser, findUserRow } from './users.js';
+
+const SIGN_UPS_BY_IP = { name: 'sign-up', max: 60, windowMs: HOUR_MS };
+
+// The tight limit is for one caller and one account together, so a stranger cannot use it to lock the owner out.
+const FAILURES_BY_PAIR = { name: 'password-pair', max: 10, windowMs: 15 * MINUTE_MS };
+const FAILURES_BY_IP = { name: 'password-ip', max: 100, windowMs: 15 * MINUTE_MS };
+const FAILURES_BY_EMAIL = { name: 'password-email', max: 50, windowMs: HOUR_MS };
+
+// Keyboards differ in how they compose an accented letter.
+export const hashPassword = (password) => hash(password.normalize('NFKC'));
+
+async function matches(passwordHash, password) {
+  if (passwordHash) return verify(passwordHash, password.normalize('NFKC'));
+  await hashPassword(password); // An unknown address takes as long as a wrong password.
+  return false;
+}
+
+const wrongCredentials = () => new ApiError(401, 'invalid_credentials', 'That e-mail address or password is wrong.');
+
+function startIfPasswordStands({ db, now }, { id, passwordHash }) {
+  return withAccountLock(db, id, async (trx) => {
+    const row = await findUserRow(trx, 'id', id);
+    if (row?.passwordHash !== passwordHash) throw wrongCredentials();
+    return startSession(trx, row, now());
+  });
+}
+
+export async function signUp(app, { email, password }, ip) {
+  await app.limiter.spend(SIGN_UPS_BY_IP, ip);
+  const row = await createUser(app.db, { email, passwordHash: await hashPassword(password) }, app.now());
+  if (!row) throw new ApiError(409, 'email_taken', 'This e-mail address already has an account. Sign in instead.');
+  return startIfPasswordStands(app, row);
+}
+
+export async function signInByPassword(app, { email, password }, ip) {
+  const limits = [
+    [FAILURES_BY_PAIR, `${ip} ${email}`],
+    [FAILURES_BY_IP, ip],
+    [FAILURES_BY_EMAIL, email],
+  ];
+  for (const limit of limits) await app.limiter.spend(...limit);
+  const row = await findUserRow(app.db, 'email', email);
+  if (!(await matches(row?.passwordHash, password))) throw wrongCredentials();
+  for (const limit of limits) await app.limiter.refund(...limit);
+  return startIfPasswordStands(app, row);
+}

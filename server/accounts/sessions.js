@@ -1,0 +1,81 @@
+// A session is one sign-in: a chain of token pairs. A refresh adds a pair, and the pair it replaces works
+// until the new one is first used, so a lost answer or a second tab signs nobody out.
+// Sessions start and end under the account's lock, so none can slip past a revocation.
+import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '../../core/index.js';
+import { withAccountLock } from '../database/transactions.js';
+import { ApiError } from '../http/errors.js';
+import { fingerprint, randomToken } from '../platform/secrets.js';
+import { iso } from '../platform/time.js';
+import { findUserRow, toUser } from './users.js';
+
+export const TOKEN_LIFE_MS = DAY_MS;
+const REFRESH_LIFE_MS = 365 * DAY_MS;
+
+export const signedOut = () => new ApiError(401, 'unauthorized', 'Sign in to continue.');
+
+export const findPair = (db, column, hash) =>
+  db.selectFrom('tokenPairs').selectAll().where(column, '=', hash).executeTakeFirst();
+
+async function issuePair(trx, row, { sessionId, replaces }, now) {
+  if (row.deletionRequestedAt) {
+    const message =
+      'This account is being deleted. You can sign up again with this address within 30 days, once it is gone.';
+    throw new ApiError(403, 'deletion_pending', message);
+  }
+  const [token, refreshToken] = [randomToken(), randomToken()];
+  const hashes = { tokenHash: fingerprint(token), refreshHash: fingerprint(refreshToken) };
+  await trx
+    .insertInto('tokenPairs')
+    .values({ ...hashes, userId: row.id, sessionId, replaces, issuedAt: iso(now) })
+    .execute();
+  return { token, refreshToken, user: toUser(row) };
+}
+
+/** Gives the sign-in answer for a row of `users`. */
+export const startSession = (trx, row, now) => issuePair(trx, row, { sessionId: randomUUID() }, now);
+
+export async function retireReplacedPair(db, { tokenHash, replaces }) {
+  if (!replaces) return;
+  await db.deleteFrom('tokenPairs').where('tokenHash', '=', replaces).execute();
+  await db.updateTable('tokenPairs').set({ replaces: null }).where('tokenHash', '=', tokenHash).execute();
+}
+
+export async function refreshSession(db, refreshToken, now) {
+  const pair = await findPair(db, 'refreshHash', fingerprint(refreshToken));
+  if (!pair || Date.parse(pair.issuedAt) + REFRESH_LIFE_MS <= now) throw signedOut();
+  return withAccountLock(db, pair.userId, async (trx) => {
+    const row = await findUserRow(trx, 'id', pair.userId);
+    if (!(await isSessionOpen(trx, pair)) || row.deletionRequestedAt) throw signedOut();
+    await retireReplacedPair(trx, pair);
+    return issuePair(trx, row, { sessionId: pair.sessionId, replaces: pair.tokenHash }, now);
+  });
+}
+
+export async function isSessionOpen(db, { userId, sessionId }) {
+  return Boolean(
+    await db.selectFrom('tokenPairs').select('userId').where(inSession(userId, sessionId)).executeTakeFirst(),
+  );
+}
+
+const inSession = (userId, sessionId) => (where) => where.and({ userId, sessionId });
+
+export async function endSession(db, refreshToken) {
+  const pair = await findPair(db, 'refreshHash', fingerprint(refreshToken));
+  if (!pair) return;
+  await withAccountLock(db, pair.userId, (trx) =>
+    trx.deleteFrom('tokenPairs').where(inSession(pair.userId, pair.sessionId)).execute(),
+  );
+}
+
+/** Signs an account out everywhere, or everywhere but one session. */
+export const revokeSessions = (db, userId, { except = '' } = {}) =>
+  withAccountLock(db, userId, (trx) =>
+    trx.deleteFrom('tokenPairs').where('userId', '=', userId).where('sessionId', '!=', except).execute(),
+  );
+
+export const forgetExpiredPairs = (db, now) =>
+  db
+    .deleteFrom('tokenPairs')
+    .where('issuedAt', '<=', iso(now - REFRESH_LIFE_MS))
+    .execute();

@@ -1,0 +1,35 @@
+#!/usr/bin/env node
+import { parseArgs } from 'node:util';
+import closeWithGrace from 'close-with-grace';
+import { buildApp } from './app.js';
+import { describeSettings, readConfig } from './config.js';
+
+const USAGE = `Usage: wellness-habit-builder [--local]
+
+Serves the API and the web app.
+
+  --local   For trying it out: test purchases, sign-in links printed here, loopback only
+  --help    Show this text
+
+Settings, from the environment:
+${describeSettings()}`;
+
+async function main() {
+  const options = { local: { type: 'boolean' }, help: { type: 'boolean', short: 'h' } };
+  const { local, help } = parseArgs({ options }).values;
+  if (help) return console.log(USAGE);
+
+  const config = readConfig(process.env, { local });
+  const app = await buildApp({ config });
+  closeWithGrace({ delay: 25_000, logger: false }, async ({ err }) => {
+    if (err) app.log.fatal({ err }, 'Stopping after an unexpected error');
+    await app.close();
+  });
+  await app.listen({ port: config.port, host: config.host });
+  console.log(`Wellness Habit Builder is running${local ? ' in local mode' : ''} at ${app.listeningOrigin}`);
+}
+
+main().catch((error) => {
+  console.error(`Cannot start: ${error.message || error.code}`);
+  process.exit(1);
+});

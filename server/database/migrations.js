@@ -1,0 +1,13 @@
+// One file for each feature, exporting `up(db)`. They run in name order; one added late still runs.
+// Both databases take the same columns: instants and JSON are text, and booleans are 0 or 1.
+import * as accounts from '../accounts/migration.js';
+import * as content from '../content/migration.js';
+import * as platform from '../platform/migration.js';
+import * as sync from '../sync/migration.js';
+
+export const migrations = {
+  '001-platform': platform,
+  '002-accounts': accounts,
+  '003-sync': sync,
+  '004-content': content,
+};

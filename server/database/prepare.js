@@ -1,0 +1,46 @@
+// Brings a database up to date at start: tables, the mode stamp, then starter content.
+import { Migrator } from 'kysely';
+import { localDate } from '../../core/index.js';
+import { migrations } from './migrations.js';
+import { starterContent } from './starterContent.js';
+import { transact } from './transactions.js';
+
+const ignoreDuplicates = (conflict) => conflict.doNothing();
+
+async function migrate(db) {
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider, allowUnorderedMigrations: true }).migrateToLatest();
+  if (error) throw new Error(`the database is not usable: ${error.message || error.code}`, { cause: error });
+}
+
+// Test purchases made in local mode must never become real ones.
+async function stampMode(db, mode) {
+  await db.insertInto('stamps').values({ name: 'mode', value: mode }).onConflict(ignoreDuplicates).execute();
+  const { value } = await db.selectFrom('stamps').select('value').where('name', '=', 'mode').executeTakeFirst();
+  if (value === mode) return;
+  throw new Error(
+    `this database was made in ${value} mode. For ${mode} mode, choose another DATA_DIR or DATABASE_URL.`,
+  );
+}
+
+async function loadOnce(trx, { table, key = 'id', rows }, today) {
+  const items = typeof rows === 'function' ? rows(today) : rows;
+  const claimed = await trx
+    .insertInto('starterItems')
+    .values(items.map((item) => ({ tableName: table, itemKey: String(item[key]) })))
+    .onConflict(ignoreDuplicates)
+    .returning('itemKey')
+    .execute();
+  const fresh = new Set(claimed.map((row) => row.itemKey));
+  for (const item of items.filter((item) => fresh.has(String(item[key])))) {
+    await trx.insertInto(table).values(item).onConflict(ignoreDuplicates).execute();
+  }
+}
+
+export async function prepareDatabase(db, { local }, now) {
+  await migrate(db);
+  await stampMode(db, local ? 'local' : 'live');
+  await transact(db, async (trx) => {
+    for (const content of starterContent) await loadOnce(trx, content, localDate(now, 'UTC'));
+  });
+}

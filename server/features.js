@@ -1,0 +1,17 @@
+// Each feature is a Fastify plugin. Its routes need a bearer token unless they set `config: { public: true }`.
+import { profileRoutes } from './accounts/profileRoutes.js';
+import { signInRoutes } from './accounts/signInRoutes.js';
+import { contentRoutes } from './content/routes.js';
+import { healthRoutes } from './http/health.js';
+import { linkRoutes } from './links/routes.js';
+import { syncRoutes } from './sync/routes.js';
+
+// prettier-ignore
+export const features = [
+  healthRoutes,
+  signInRoutes,
+  profileRoutes,
+  syncRoutes,
+  contentRoutes,
+  linkRoutes,
+];

@@ -1,0 +1,52 @@
+// Counts attempts in the database, so that a limit holds across restarts and processes.
+// A rule is `{ name, max, windowMs }`; a subject is whoever it counts, such as an account id.
+import { sql } from 'kysely';
+import { ApiError } from '../http/errors.js';
+import { fingerprint } from './secrets.js';
+import { iso, MINUTE_MS } from './time.js';
+
+const keyHash = (rule, subject) => fingerprint(`${rule.name}:${subject}`);
+
+export function tooManyAttempts(waitMs) {
+  const minutes = Math.ceil(waitMs / MINUTE_MS);
+  const message = `Too many attempts. Try again in ${minutes === 1 ? 'a minute' : `${minutes} minutes`}.`;
+  return new ApiError(429, 'rate_limited', message, { headers: { 'retry-after': Math.ceil(waitMs / 1000) } });
+}
+
+export function createLimiter(app) {
+  const { db, config, now } = app;
+  app.schedule('forget-attempts', '17 * * * *', () =>
+    db.deleteFrom('attempts').where('resetsAt', '<=', iso(now())).execute(),
+  );
+
+  return {
+    /** Counts one attempt, or throws 429. Call it before the work, so that racing attempts all count, and outside any transaction. */
+    async spend(rule, subject) {
+      if (!config.rateLimits) return;
+      const lapsed = sql`attempts.resets_at <= ${iso(now())}`;
+      const { count, resetsAt } = await db
+        .insertInto('attempts')
+        .values({ keyHash: keyHash(rule, subject), count: 1, resetsAt: iso(now() + rule.windowMs) })
+        .onConflict((conflict) =>
+          conflict.column('keyHash').doUpdateSet({
+            count: sql`case when ${lapsed} then 1 else attempts.count + 1 end`,
+            resetsAt: sql`case when ${lapsed} then excluded.resets_at else attempts.resets_at end`,
+          }),
+        )
+        .returning(['count', 'resetsAt'])
+        .executeTakeFirst();
+      if (count > rule.max) throw tooManyAttempts(Date.parse(resetsAt) - now());
+    },
+
+    /** Gives an attempt back, for a rule that counts only failures. */
+    async refund(rule, subject) {
+      if (!config.rateLimits) return;
+      await db
+        .updateTable('attempts')
+        .set({ count: sql`count - 1` })
+        .where('keyHash', '=', keyHash(rule, subject))
+        .where('count', '>', 0)
+        .execute();
+    },
+  };
+}

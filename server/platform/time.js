@@ -1,0 +1,5 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+
+/** An instant as the database and the API write it. This form sorts as text. */
+export const iso = (ms) => new Date(ms).toISOString();

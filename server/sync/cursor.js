@@ -1,0 +1,34 @@
+// A cursor says how far a device has read (`since`), and in which history of the database (`mark`, `tag`).
+// During a full pull, `full` holds the place reached.
+import { z } from 'zod';
+import { dateField, idField } from '../../core/index.js';
+
+const position = z.int().min(0);
+
+const cursorSchema = z.object({
+  mark: position,
+  tag: z.string(),
+  since: position,
+  full: z
+    .object({
+      afterRecord: position.optional(),
+      beforeDay: z.tuple([dateField, idField]).optional(),
+      done: position,
+      total: position,
+    })
+    .optional(),
+});
+
+export const writeCursor = (head, place) =>
+  Buffer.from(JSON.stringify({ mark: head.seq, tag: head.tag, ...place })).toString('base64url');
+
+/** Gives nothing for a missing or garbled cursor. */
+export function readCursor(text) {
+  if (!text) return undefined;
+  try {
+    const cursor = cursorSchema.parse(JSON.parse(Buffer.from(text, 'base64url')));
+    return cursor.since <= cursor.mark ? cursor : undefined;
+  } catch {
+    return undefined;
+  }
+}
