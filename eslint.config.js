@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
@@ -12,7 +12,7 @@ const upward = layers
   .slice(1)
   .map((layer, index) => ({ target: app(layer), from: layers.slice(0, index + 1).map(app) }));
 
-const features = existsSync(join(root, 'mobile/src/features')) ? readdirSync(join(root, 'mobile/src/features')) : [];
+const features = readdirSync(join(root, 'mobile/src/features'));
 const throughIndex = features.map((feature) => ({
   target: app(`features/${feature}`),
   from: app('features'),

@@ -1,0 +1,5 @@
+export { API_URL, API_URL_PROBLEM } from './address';
+export { api, setSigner } from './client';
+export { onReconnect, useConnection, useOnline } from './connection';
+export { ApiError } from './errors';
+export { startConnectionMonitor } from './monitor';

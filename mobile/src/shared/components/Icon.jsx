@@ -1,0 +1,114 @@
+// Imported icon by icon: the package's index would add every one of them to the bundle.
+import Archive from 'lucide-react-native/icons/archive';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Brain from 'lucide-react-native/icons/brain';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Copy from 'lucide-react-native/icons/copy';
+import Crown from 'lucide-react-native/icons/crown';
+import Download from 'lucide-react-native/icons/download';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
+import Flame from 'lucide-react-native/icons/flame';
+import Heart from 'lucide-react-native/icons/heart';
+import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Lock from 'lucide-react-native/icons/lock';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Minus from 'lucide-react-native/icons/minus';
+import Pause from 'lucide-react-native/icons/pause';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import Quote from 'lucide-react-native/icons/quote';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Share2 from 'lucide-react-native/icons/share-2';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Square from 'lucide-react-native/icons/square';
+import Sun from 'lucide-react-native/icons/sun';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
+import Utensils from 'lucide-react-native/icons/utensils';
+import Wind from 'lucide-react-native/icons/wind';
+import X from 'lucide-react-native/icons/x';
+import { colors } from '../theme';
+
+const glyphs = {
+  Archive,
+  ArrowDown,
+  ArrowUp,
+  Bell,
+  BellOff,
+  Brain,
+  CalendarCheck,
+  ChartColumn,
+  Check,
+  ChevronDown,
+  ChevronLeft,
+  ChevronRight,
+  CircleAlert,
+  Clock,
+  CloudOff,
+  CloudUpload,
+  Copy,
+  Crown,
+  Download,
+  Dumbbell,
+  Ellipsis,
+  Flag,
+  Flame,
+  Heart,
+  Info,
+  KeyRound,
+  LifeBuoy,
+  ListChecks,
+  Lock,
+  LogOut,
+  Mail,
+  MessageCircle,
+  Minus,
+  Pause,
+  Pencil,
+  Play,
+  Plus,
+  Quote,
+  RotateCcw,
+  Share2,
+  ShoppingBag,
+  Sparkles,
+  Square,
+  Sun,
+  Trash2,
+  Trophy,
+  Undo2,
+  User,
+  Users,
+  Utensils,
+  Wind,
+  X,
+};
+
+export function Icon({ name, size = 20, color = colors.ink, strokeWidth = 2, ...rest }) {
+  const Glyph = glyphs[name];
+  return <Glyph size={size} color={color} strokeWidth={strokeWidth} aria-hidden {...rest} />;
+}

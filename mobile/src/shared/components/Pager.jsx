@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, corners, flow, surfaces } from '../theme';
+import { RoundButton } from './buttons';
+import { Txt } from './Txt';
+
+/** ‹ text ›, stepping by one `unit`, such as "day". */
+export function Pager({ text, unit, onStep, canGoBack = true, canGoOn = true }) {
+  return (
+    <View style={[surfaces.card, flow.row, styles.pager]}>
+      <RoundButton
+        bare
+        icon="ChevronLeft"
+        color={colors.soft}
+        label={`Previous ${unit}`}
+        disabled={!canGoBack}
+        onPress={() => onStep(-1)}
+      />
+      <Txt kind="strong" aria-live="polite" centred style={flow.fill}>
+        {text}
+      </Txt>
+      <RoundButton
+        bare
+        icon="ChevronRight"
+        color={colors.soft}
+        label={`Next ${unit}`}
+        disabled={!canGoOn}
+        onPress={() => onStep(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { alignSelf: 'center', width: '100%', maxWidth: 260, gap: 0, borderRadius: corners.round },
+});

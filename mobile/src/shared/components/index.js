@@ -1,0 +1,15 @@
+export { BottomPanel } from './BottomPanel';
+export { ActionButton, AddRow, RoundButton, TextAction } from './buttons';
+export { Badge, Card, ItemRow, Section, StatTiles, Tag } from './cards';
+export { confirm, ConfirmHost } from './confirm';
+export { confirmDiscard } from './confirmDiscard';
+export { Counter, Field, Pill, Segments, SwitchRow, TextField } from './fields';
+export { Icon } from './Icon';
+export { BackBar, ListPage, Page, PageFrame } from './Page';
+export { Pager } from './Pager';
+export { Bars, Meter, Ring } from './progress';
+export { ActionError, Busy, LoadFailure, Notice, OfflineNotice, Placeholder, RemoteView } from './states';
+export { Tap } from './Tap';
+export { TimePicker } from './TimePicker';
+export { toast, ToastHost } from './toast';
+export { Txt } from './Txt';

@@ -1,0 +1,4 @@
+export {
+  KeyboardAvoidingView as KeyboardInset,
+  KeyboardAwareScrollView as KeyboardScroll,
+} from 'react-native-keyboard-controller';

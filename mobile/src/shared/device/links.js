@@ -1,0 +1,8 @@
+import * as Linking from 'expo-linking';
+
+/** Calls back with the link that opened the app, and with each later one. */
+export function watchLinks(listener) {
+  Linking.getInitialURL().then((url) => url && listener(url));
+  const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+  return () => subscription.remove();
+}

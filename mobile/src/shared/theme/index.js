@@ -1,0 +1,3 @@
+export * from './surfaces';
+export * from './tokens';
+export * from './typography';

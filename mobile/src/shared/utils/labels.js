@@ -1,0 +1,30 @@
+import { shiftDate, utcDate } from '@wellness/core/dates';
+import { localDate } from '@wellness/core/zones';
+import { format } from 'date-fns/format';
+import { uses24HourClock } from '../device/locale';
+
+export const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+
+/** `pattern` is date-fns's. */
+export const dateLabel = (date, pattern = 'd MMM yyyy') => format(utcDate(date), pattern);
+
+export const instantLabel = (instant, timeZone, pattern) => dateLabel(localDate(+new Date(instant), timeZone), pattern);
+
+export function dayLabel(date, today) {
+  if (date === today) return 'Today';
+  if (date === shiftDate(today, -1)) return 'Yesterday';
+  if (date === shiftDate(today, 1)) return 'Tomorrow';
+  return dateLabel(date, date.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : undefined);
+}
+
+let is24Hour;
+
+/** HH:mm in the device's clock style. */
+export function timeLabel(time) {
+  is24Hour ??= uses24HourClock();
+  if (is24Hour) return time;
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+export const plural = (count, noun, nouns = `${noun}s`) => `${count} ${count === 1 ? noun : nouns}`;
