@@ -1,0 +1,58 @@
+// Opens and closes one account's data on this device.
+import { api, ApiError } from '@/shared/api';
+import { newId } from '@/shared/device/ids';
+import { onOtherTabWrite } from '@/shared/device/otherTabs';
+import { currentAccount, setCurrentAccount } from './current';
+import { accountDisk } from './disk';
+import { exchange } from './exchange';
+import { loadProfile, pushProfileEdits, refreshProfile } from './profile';
+import { useSynced } from './records';
+import { createReplica } from './replica';
+import { isReplicaKey } from './replicaFiles';
+import { startSyncLoop } from './syncLoop';
+
+const OTHER_TAB_SETTLE_MS = 100;
+
+export async function openAccount(user) {
+  const disk = accountDisk(user.id);
+  const replica = createReplica({ disk, newId, publish: useSynced.setState });
+
+  // The API client signs for whoever is signed in, so a closed account must stop talking.
+  function assertOpen() {
+    if (currentAccount() !== account) throw new ApiError('cancelled', 'Signed out.');
+  }
+  async function sync({ refresh }) {
+    await exchange(replica, (body) => {
+      assertOpen();
+      return api.post('/sync', body);
+    });
+    assertOpen();
+    await pushProfileEdits();
+    if (refresh) await refreshProfile();
+  }
+
+  let reloadTimer;
+  const account = { id: user.id, disk, replica };
+  setCurrentAccount(account);
+  await Promise.all([replica.load(), loadProfile(user)]);
+
+  const loop = startSyncLoop(sync, (syncError) => useSynced.setState({ syncError }));
+  const stopWatching = onOtherTabWrite((key) => {
+    if (!isReplicaKey(disk.nameOf(key))) return;
+    clearTimeout(reloadTimer);
+    reloadTimer = setTimeout(replica.load, OTHER_TAB_SETTLE_MS);
+  });
+  Object.assign(account, { syncNow: loop.now, syncSoon: loop.soon, stops: [loop.stop, stopWatching] });
+  // With a copy on the device, painting it comes first.
+  loop.soon(useSynced.getState().complete ? undefined : 0);
+}
+
+/** With `erase`, nothing of the account stays; without, its records and unsent changes wait for its next sign-in. */
+export async function closeAccount({ erase }) {
+  const account = currentAccount();
+  if (!account) return;
+  for (const stop of account.stops ?? []) stop();
+  await account.replica.close();
+  setCurrentAccount(null);
+  await account.disk.removeWhere((key) => erase || key.startsWith('cache:'));
+}

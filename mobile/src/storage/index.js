@@ -1,0 +1,27 @@
+export { closeAccount, openAccount } from './account';
+export { perAccount } from './current';
+export { clearOtherAccounts } from './disk';
+export { readKept, useKept, writeKept } from './kept';
+export {
+  acceptUser,
+  editProfile,
+  getProfile,
+  refreshProfile,
+  useProfile,
+  useProfileState,
+  useWeekStart,
+} from './profile';
+export {
+  deleteRecord,
+  dismissSyncNotices,
+  logCount,
+  logOf,
+  recordsOf,
+  saveRecord,
+  syncNow,
+  useLog,
+  useRecord,
+  useRecords,
+  useSynced,
+} from './records';
+export { fetchAndKeep, useRemote } from './remote';

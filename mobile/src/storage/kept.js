@@ -1,0 +1,43 @@
+// Small per-account values that survive a restart and go at sign-out. A key that begins `cache:`
+// holds something the server can send again, and is dropped when the disk is full.
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { currentAccount, perAccount } from './current';
+import { useSynced } from './records';
+
+const useValues = perAccount(create(() => ({})));
+
+/** Resolves to the value, or to null if there is none or it is damaged. */
+export async function readKept(key) {
+  const account = currentAccount();
+  if (!account) return null;
+  if (!(key in useValues.getState())) {
+    const value = await account.disk
+      .get(key)
+      .then(JSON.parse)
+      .catch(() => null);
+    if (account !== currentAccount()) return null;
+    useValues.setState((values) => (key in values ? values : { [key]: value }));
+  }
+  return useValues.getState()[key];
+}
+
+/** null removes the value. */
+export async function writeKept(key, value) {
+  const account = currentAccount();
+  if (!account) return;
+  useValues.setState({ [key]: value });
+  try {
+    await (value === null ? account.disk.remove([key]) : account.disk.set(key, JSON.stringify(value)));
+  } catch {
+    useSynced.setState({ unsaved: true });
+  }
+}
+
+/** The kept value: undefined while it is being read, then null if there is none. */
+export function useKept(key) {
+  useEffect(() => {
+    if (key) readKept(key);
+  }, [key]);
+  return useValues((values) => (key ? values[key] : null));
+}

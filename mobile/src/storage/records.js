@@ -1,0 +1,57 @@
+// The synced records as features see them. A record is its data plus `id` and `updatedAt`.
+import { EMPTY_LOG } from '@wellness/core/log';
+import { create } from 'zustand';
+import { newId } from '@/shared/device/ids';
+import { currentAccount, perAccount } from './current';
+
+const NONE = {};
+
+/**
+ * `ready`: the disk has been read. `complete`: the first download has ended, so an empty list is truly
+ * empty and streaks are whole. `waiting`: changes not yet sent. `syncError`: why the last sync failed.
+ */
+export const useSynced = perAccount(
+  create(() => ({
+    records: {},
+    logs: {},
+    ready: false,
+    complete: false,
+    progress: null,
+    waiting: 0,
+    rejected: [],
+    damaged: false,
+    unsaved: false,
+    syncError: null,
+  })),
+);
+
+/** All records of a type, by id. */
+export const recordsOf = (type, state = useSynced.getState()) => state.records[type] ?? NONE;
+export const logOf = (habitId, state = useSynced.getState()) => state.logs[habitId] ?? EMPTY_LOG;
+
+export const useRecords = (type) => useSynced((state) => recordsOf(type, state));
+export const useRecord = (type, id) => useSynced((state) => recordsOf(type, state)[id]);
+export const useLog = (habitId) => useSynced((state) => logOf(habitId, state));
+
+function change(type, id, fields) {
+  const { replica, syncSoon } = currentAccount();
+  const written = replica.add([{ type, id, updatedAt: replica.stamp(recordsOf(type)[id]), ...fields }]);
+  syncSoon();
+  return written;
+}
+
+/** Creates or replaces a record, and returns its id. */
+export function saveRecord(type, { id = newId(), updatedAt, ...data }) {
+  change(type, id, { data });
+  return id;
+}
+
+export const deleteRecord = (type, id) => change(type, id, { deleted: true });
+
+/** Adds a signed count to a day. The server applies each `id` once. Resolves when it is on disk. */
+export const logCount = (habitId, date, count, id = newId()) => change('log', id, { data: { habitId, date, count } });
+
+/** Resolves when the server has every change made so far; rejects with the ApiError that prevented it. */
+export const syncNow = () => currentAccount().syncNow();
+
+export const dismissSyncNotices = () => currentAccount().replica.dismissNotices();

@@ -1,0 +1,47 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { api, onReconnect } from '@/shared/api';
+import { currentAccount } from './current';
+import { useKept, writeKept } from './kept';
+
+const cacheKey = (path) => `cache:${path}`;
+
+/** Fetches a path and keeps the answer for `useRemote(path, { keep: true })`. */
+export async function fetchAndKeep(path) {
+  const account = currentAccount();
+  const data = await api.get(path);
+  if (account === currentAccount()) writeKept(cacheKey(path), data);
+  return data;
+}
+
+/**
+ * A GET for a screen, repeated whenever the screen is focused or the connection returns. With `keep`
+ * the last answer shows at once, offline too. Gives `{ data, error, reload }` for RemoteView.
+ */
+export function useRemote(path, { keep = false } = {}) {
+  const kept = useKept(keep ? cacheKey(path) : null);
+  const [result, setResult] = useState({});
+  const latest = useRef(0);
+
+  const reload = useCallback(async () => {
+    const attempt = ++latest.current;
+    const settle = (fields) =>
+      attempt === latest.current && setResult((last) => ({ ...(last.path === path && last), path, ...fields }));
+    settle({ error: null });
+    try {
+      settle({ data: await (keep ? fetchAndKeep(path) : api.get(path)) });
+    } catch (error) {
+      settle({ error });
+    }
+  }, [path, keep]);
+
+  useFocusEffect(
+    useCallback(() => {
+      reload();
+      return onReconnect(reload);
+    }, [reload]),
+  );
+
+  const current = result.path === path ? result : {};
+  return { data: current.data ?? kept ?? undefined, error: current.error ?? null, reload };
+}

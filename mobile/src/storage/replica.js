@@ -1,0 +1,179 @@
+// One account's data on this device: the server's copy plus an outbox. Every edit shows at once, and
+// disk writes are ordered so that a crash between any two loses nothing and counts nothing twice.
+import { createOverlay } from './overlay';
+import { ANSWER, OUTBOX, readReplica, STATE } from './replicaFiles';
+import { applyAnswer, EMPTY_COPY, isPart, writePart } from './serverCopy';
+
+/** `publish` receives each new view; `newId` makes UUIDs. */
+export function createReplica({ disk, publish, newId }) {
+  const overlay = createOverlay();
+  let copy = EMPTY_COPY;
+  let outbox = [];
+  let state = { cursor: null, complete: false, clockOffset: 0, device: newId(), rejected: [] };
+  let status = { ready: false, damaged: false, unsaved: false, progress: null };
+  let lastOrder = 0;
+  let closed = false;
+
+  // What the disk still lacks, and what it held when last seen.
+  const staleParts = new Set();
+  let sentKeys = [];
+  let stateOnDisk = null;
+
+  let queue = Promise.resolve();
+  function inTurn(job) {
+    const result = queue.then(() => (closed ? undefined : job()));
+    queue = result.catch(() => {});
+    return result;
+  }
+
+  function show(changes) {
+    status = { ...status, ...changes };
+    if (closed) return;
+    const view = overlay(
+      copy,
+      outbox.map((entry) => entry.change),
+    );
+    publish({ ...view, ...status, waiting: outbox.length, complete: state.complete, rejected: state.rejected });
+  }
+
+  function absorb({ sent, changes, days }) {
+    copy = applyAnswer(copy, { changes, days }, (part) => staleParts.add(part));
+    const answered = new Set(sent);
+    outbox = outbox.filter((entry) => !answered.has(entry.key));
+    sentKeys.push(...sent);
+  }
+
+  async function writeOutbox() {
+    for (const entry of outbox.filter(({ saved }) => !saved)) {
+      await disk.set(entry.key, JSON.stringify(entry.change));
+      entry.saved = true;
+    }
+  }
+
+  async function writeCopy() {
+    await disk.setMany([...staleParts].map((part) => [part, writePart(copy, part)]));
+    staleParts.clear();
+    if (sentKeys.length > 0) {
+      await disk.remove(sentKeys);
+      await disk.remove([ANSWER]);
+      sentKeys = [];
+    }
+    const text = JSON.stringify(state);
+    if (text !== stateOnDisk) await disk.set(STATE, text);
+    stateOnDisk = text;
+  }
+
+  async function forgetCursor() {
+    await disk.remove([STATE]);
+    stateOnDisk = null;
+  }
+
+  async function markAllPartsStale() {
+    for (const part of (await disk.keys()).filter(isPart)) staleParts.add(part);
+  }
+
+  // Only unsent changes cannot be fetched again, so a full disk gives up everything else for them.
+  async function makeRoom() {
+    await forgetCursor();
+    await markAllPartsStale();
+    await disk.removeWhere((key) => key.startsWith('month:') || key.startsWith('cache:') || sentKeys.includes(key));
+  }
+
+  async function saving(write) {
+    try {
+      await write();
+      if (status.unsaved && staleParts.size === 0 && outbox.every(({ saved }) => saved)) show({ unsaved: false });
+    } catch {
+      show({ unsaved: true });
+    }
+  }
+
+  async function load() {
+    const found = await readReplica(disk);
+    const unsaved = outbox.filter((entry) => !entry.saved);
+    outbox = [...found.outbox, ...unsaved];
+    lastOrder = Math.max(lastOrder, Number(found.outbox.at(-1)?.key.split(':')[1] ?? 0));
+    copy = found.copy;
+    stateOnDisk = found.stateText;
+    staleParts.clear();
+    sentKeys = [];
+    const damaged = found.unreadable.length > 0;
+    state = found.state ?? state;
+    if (damaged || !found.state) state = { ...state, cursor: null, complete: false };
+    if (found.answer) absorb(found.answer);
+    show({ ready: true, damaged: status.damaged || damaged });
+
+    if (!damaged && !found.answer) return;
+    await saving(async () => {
+      if (damaged) await forgetCursor(); // Before the evidence of damage goes.
+      await disk.remove(found.unreadable);
+      await writeCopy();
+    });
+  }
+
+  function add(changes, { first = false } = {}) {
+    const entries = changes.map((change, index) => {
+      lastOrder = Math.max(lastOrder + 1, Date.now());
+      const order = String(first ? index : lastOrder).padStart(15, '0');
+      return { key: `${OUTBOX}${order}:${change.id}`, change, saved: false };
+    });
+    outbox = first ? [...entries, ...outbox] : [...outbox, ...entries];
+    show();
+    const writeAtAnyCost = async () => {
+      await makeRoom();
+      await writeOutbox();
+      show({ unsaved: true });
+    };
+    return inTurn(() => saving(() => writeOutbox().catch(writeAtAnyCost)));
+  }
+
+  async function receive(answer, { cursor, entries }) {
+    // Another tab got there first: take its copy, and ask again from its cursor.
+    if ((await disk.get(STATE)) !== stateOnDisk) await load();
+    if (state.cursor !== cursor) return false;
+
+    const landed = { sent: entries.map((entry) => entry.key), changes: answer.changes, days: answer.days };
+    if (answer.reset) {
+      await markAllPartsStale();
+      copy = EMPTY_COPY;
+    }
+    absorb(landed);
+    const { clockOffset, rejected } = answer;
+    const complete = state.complete || !answer.more;
+    state = {
+      ...state,
+      cursor: answer.cursor,
+      complete,
+      clockOffset,
+      rejected: [...state.rejected, ...rejected].slice(-20),
+    };
+    show({ progress: answer.more ? (answer.progress ?? null) : null });
+
+    await saving(async () => {
+      await writeOutbox();
+      // One write both stores the answer and shortens the outbox; `load` finishes the rest after a crash.
+      if (sentKeys.length > 0 && !answer.reset) await disk.set(ANSWER, JSON.stringify({ ...landed, sent: sentKeys }));
+      await writeCopy();
+    });
+    return true;
+  }
+
+  return {
+    load: () => inTurn(load),
+    /** Queues changes, with `first` ahead of the rest. Resolves once they are on disk or `unsaved` is showing. */
+    add,
+    /** Takes in the answer to a request made from `snapshot()`; false if it came too late to use. */
+    receive: (answer, request) => inTurn(() => receive(answer, request)),
+    snapshot: () => ({ copy, entries: outbox, cursor: state.cursor, device: state.device }),
+    /** Later than both the server's now and the record's last edit, whatever this device's clock says. */
+    stamp: (record) =>
+      new Date(Math.max(Date.now() + state.clockOffset, Date.parse(record?.updatedAt) + 1 || 0)).toISOString(),
+    dismissNotices() {
+      state = { ...state, rejected: [] };
+      show({ damaged: false });
+      return inTurn(() => saving(writeCopy));
+    },
+    /** Lets writes in progress finish, then refuses all others. */
+    close: () => inTurn(() => (closed = true)),
+  };
+}

@@ -1,0 +1,92 @@
+// The device's copy of what the server holds: `{ records: { type: { id: record } }, logs: { habitId: log } }`.
+// It is never changed in place. On disk it is split into parts, so that no write grows with history.
+import { toDate, toDay } from '@wellness/core/dates';
+import { EMPTY_LOG, withRuns } from '@wellness/core/log';
+import { decodeMonth, encodeMonth } from './months';
+
+export const EMPTY_COPY = { records: {}, logs: {} };
+
+const monthPart = (date) => `month:${date.slice(0, 7)}`;
+const recordPart = (type, id) => `records:${type}:${id[0]}`;
+export const isPart = (key) => key.startsWith('month:') || key.startsWith('records:');
+
+export const toRecord = ({ id, updatedAt, data }) => ({ ...data, id, updatedAt });
+
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function withChanges(byId, changes) {
+  const next = { ...byId };
+  for (const change of changes) {
+    if (change.deleted) delete next[change.id];
+    else next[change.id] = toRecord(change);
+  }
+  return next;
+}
+
+/** The copy after a sync answer; `touch` hears of each part that must be written again. */
+export function applyAnswer(copy, { changes, days }, touch) {
+  const records = { ...copy.records };
+  const logs = { ...copy.logs };
+
+  for (const [habitId, totals] of groupBy(days, (total) => total.habitId)) {
+    const runs = totals.map(({ date, count }) => ({ day: toDay(date), counts: [count] }));
+    logs[habitId] = withRuns(logs[habitId] ?? EMPTY_LOG, runs);
+  }
+  for (const { date } of days) touch(monthPart(date));
+
+  for (const [type, group] of groupBy(changes, (change) => change.type))
+    records[type] = withChanges(records[type], group);
+  for (const { type, id, deleted } of changes) {
+    touch(recordPart(type, id));
+    if (deleted && type === 'habit' && logs[id]) {
+      logs[id].counts.forEach((count, index) => count > 0 && touch(monthPart(toDate(logs[id].first + index))));
+      delete logs[id];
+    }
+  }
+  return { records, logs };
+}
+
+export function writePart(copy, part) {
+  const [kind, name, bucket] = part.split(':');
+  if (kind === 'month') return encodeMonth(name, copy.logs);
+  return JSON.stringify(Object.values(copy.records[name] ?? {}).filter(({ id }) => id[0] === bucket));
+}
+
+const isWhole = (type, record) => record.id && (type !== 'habit' || (record.startDate && Array.isArray(record.days)));
+
+/** Builds a copy from `[part, text]` pairs, listing the parts that could not be read. */
+export function readParts(pairs) {
+  const records = {};
+  const runs = [];
+  const unreadable = [];
+  for (const [part, text] of pairs) {
+    const [kind, name] = part.split(':');
+    try {
+      if (kind === 'month') runs.push(...decodeMonth(name, text));
+      else {
+        for (const record of JSON.parse(text)) {
+          if (!isWhole(name, record)) throw new Error('Damaged record');
+          (records[name] ??= {})[record.id] = record;
+        }
+      }
+    } catch {
+      unreadable.push(part);
+    }
+  }
+  const logs = {};
+  for (const [habitId, group] of groupBy(runs, ([id]) => id)) {
+    logs[habitId] = withRuns(
+      EMPTY_LOG,
+      group.map(([, run]) => run),
+    );
+  }
+  return { copy: { records, logs }, unreadable };
+}
