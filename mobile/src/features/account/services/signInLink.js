@@ -1,0 +1,19 @@
+import { api } from '@/shared/api';
+import { confirm, toast } from '@/shared/components';
+import { refreshProfile } from '@/storage';
+import { revokeSignIn, startSession, useSession } from './session';
+
+export async function redeemSignInLink(token) {
+  const { userId } = useSession.getState();
+  // With a live token attached, the server knows that the link was opened by whoever signed up.
+  if (userId) await refreshProfile();
+  const signIn = await api.post('/auth/magic', { token }, { renew: false });
+
+  if (userId && userId !== signIn.user.id) {
+    const message = `This link signs in as ${signIn.user.email}.`;
+    if (!(await confirm({ title: 'Switch account?', message, action: 'Switch' })))
+      return revokeSignIn(signIn.refreshToken);
+  }
+  await startSession(signIn);
+  if (userId === signIn.user.id) toast('Your e-mail address is confirmed.');
+}

@@ -1,0 +1,58 @@
+import { api, ApiError } from '@/shared/api';
+import { vault } from '@/shared/device/vault';
+
+export async function readSignIn() {
+  const text = await vault.read();
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null; // Signing in again finds the account's data where it was.
+  }
+}
+
+export const writeSignIn = ({ token, refreshToken, user: { id, email } }) =>
+  vault.write(JSON.stringify({ token, refreshToken, user: { id, email } }));
+
+/** Holds one sign-in's tokens for the API client. However many calls meet a 401, they share one refresh. */
+export function createSigner(signIn, { onExpired, onUnsaved }) {
+  let current = signIn;
+  let renewal = null;
+  let ended = false;
+
+  function expire() {
+    if (!ended) onExpired();
+    ended = true;
+    return new ApiError('signed_out', 'Please sign in again.', { status: 401 });
+  }
+
+  async function refresh() {
+    // Another browser tab may have refreshed since, and then only its token still works.
+    const stored = await readSignIn().catch(() => null);
+    const candidates =
+      stored?.user.id === current.user.id ? [stored.refreshToken, current.refreshToken] : [current.refreshToken];
+    for (const refreshToken of new Set(candidates)) {
+      try {
+        current = await api.post('/auth/refresh', { refreshToken }, { signer: null });
+        if (!ended) await writeSignIn(current).catch(onUnsaved);
+        return current.token;
+      } catch (error) {
+        if (![400, 401, 403].includes(error.status)) throw error;
+      }
+    }
+    throw expire();
+  }
+
+  return {
+    token: () => current.token,
+    refreshToken: () => current.refreshToken,
+    async renew(staleToken) {
+      if (ended) throw expire();
+      if (staleToken !== current.token) return current.token;
+      renewal ??= refresh().finally(() => (renewal = null));
+      return renewal;
+    },
+    end() {
+      ended = true;
+    },
+  };
+}

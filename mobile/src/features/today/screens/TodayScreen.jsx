@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { shiftDate, toDay, weekdayOf } from '@wellness/core/dates';
+import { ruleOn } from '@wellness/core/habitRules';
+import { useCallback, useMemo, useState } from 'react';
+import { HabitsGate, useHabits } from '@/features/habits';
+import { ListPage, Pager, Section, TextAction, Txt } from '@/shared/components';
+import { useToday } from '@/shared/hooks/useClock';
+import { dateLabel, dayLabel } from '@/shared/utils/labels';
+import { CheckRow } from '../components/CheckRow';
+import { DayRing } from '../components/DayRing';
+import { SyncNotices, SyncStatus } from '../components/SyncNotices';
+
+// An earlier day also lists habits that began later, so that it can be filled in.
+const isListed = (habit, date, today) =>
+  ruleOn(habit, date).days.includes(weekdayOf(toDay(date))) &&
+  habit.startDate <= today &&
+  (!habit.archived || (date < today && habit.startDate <= date));
+
+export function TodayScreen({ above, below }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const habits = useHabits();
+  // Remembers the day it was chosen on, so that a new day always opens on itself.
+  const [paged, setPaged] = useState(null);
+  const date = paged?.on === today ? paged.date : today;
+  const listed = useMemo(() => habits.filter((habit) => isListed(habit, date, today)), [habits, date, today]);
+  const open = useCallback((id) => navigation.navigate('Habit', { id }), [navigation]);
+  const renderItem = useCallback(({ item }) => <CheckRow habit={item} date={date} onOpen={open} />, [date, open]);
+
+  const progress = (
+    <>
+      <Pager
+        text={dayLabel(date, today)}
+        unit="day"
+        canGoOn={date < today}
+        onStep={(step) => setPaged({ on: today, date: shiftDate(date, step) })}
+      />
+      <DayRing habits={habits} date={date} />
+      <Section label={dateLabel(date, 'EEEE d MMMM')}>
+        {listed.length === 0 && <Txt kind="soft">No habits are due. Enjoy the rest.</Txt>}
+      </Section>
+    </>
+  );
+
+  return (
+    <ListPage
+      title="Today"
+      action={date < today ? <TextAction label="Back to today" onPress={() => setPaged(null)} /> : <SyncStatus />}
+      header={
+        <>
+          <SyncNotices />
+          {above}
+          {habits.length === 0 ? <HabitsGate /> : progress}
+        </>
+      }
+      list={{ data: listed, renderItem }}
+      after={below}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { restoreSession, useSession } from '@/features/account';
+import { API_URL_PROBLEM, startConnectionMonitor } from '@/shared/api';
+import { ConfirmHost, ToastHost } from '@/shared/components';
+import { copy } from '@/shared/copy';
+import { useFontsReady } from '@/shared/device/fonts';
+import { startClock } from '@/shared/hooks/useClock';
+import { colors } from '@/shared/theme';
+import { useProfile } from '@/storage';
+import { DeviceRoot } from './DeviceRoot';
+import { IncomingLinks } from './IncomingLinks';
+import { onDemand } from './onDemand';
+import { navigationRef } from './navigationRef';
+import { RecoveryBoundary, StopScreen } from './Recovery';
+import { SignedIn } from './SignedIn';
+
+const Welcome = onDemand('Welcome');
+const Onboarding = onDemand('Onboarding');
+
+const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page, card: colors.card } };
+const documentTitle = { formatter: () => copy.appName };
+
+function Stage() {
+  const { status, userId } = useSession();
+  const isNew = useProfile((profile) => profile.displayName === '');
+
+  if (status === 'unreadable') {
+    return (
+      <StopScreen
+        title="Your sign-in could not be read"
+        detail="Unlock your phone, then try again. Nothing is lost."
+        onRetry={restoreSession}
+      />
+    );
+  }
+  if (status === 'starting') return null;
+  if (status === 'out') return <Welcome />;
+  return isNew ? <Onboarding /> : <SignedIn key={userId} />;
+}
+
+function Running() {
+  const fontsReady = useFontsReady();
+  useEffect(() => {
+    const stops = [startClock(), startConnectionMonitor()];
+    restoreSession();
+    return () => stops.forEach((stop) => stop());
+  }, []);
+  if (!fontsReady) return null;
+
+  return (
+    <>
+      <RecoveryBoundary>
+        <NavigationContainer ref={navigationRef} theme={theme} documentTitle={documentTitle}>
+          <Stage />
+        </NavigationContainer>
+      </RecoveryBoundary>
+      <IncomingLinks />
+      <ToastHost />
+      <ConfirmHost />
+    </>
+  );
+}
+
+export function App() {
+  return (
+    <DeviceRoot>
+      <StatusBar style="light" />
+      {API_URL_PROBLEM ? <StopScreen title="This build cannot start" detail={API_URL_PROBLEM} /> : <Running />}
+    </DeviceRoot>
+  );
+}

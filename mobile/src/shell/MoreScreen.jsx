@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { ItemRow, Page } from '@/shared/components';
+import { accents, flow } from '@/shared/theme';
+
+// In order: Mindfulness, Games, Insights, Friends, Store, Profile.
+const PLACES = [
+  { screen: 'Profile', icon: 'User', accent: accents.violet, detail: 'Your details, notifications and Pro' },
+];
+
+export function MoreScreen({ navigation }) {
+  return (
+    <Page title="More">
+      <View style={flow.tight}>
+        {PLACES.map(({ screen, icon, accent, detail }) => (
+          <ItemRow
+            key={screen}
+            title={screen}
+            detail={detail}
+            accent={accent}
+            badge={{ icon }}
+            onPress={() => navigation.navigate(screen)}
+          />
+        ))}
+      </View>
+    </Page>
+  );
+}

@@ -1,0 +1,17 @@
+import { AccountSettings } from '@/features/account/components/AccountSettings';
+import { ActionButton, ActionError, Page, Section } from '@/shared/components';
+import { useAction } from '@/shared/hooks/useAction';
+import { askAndSignOut } from './signOut';
+
+export function ProfileScreen() {
+  const leave = useAction(askAndSignOut);
+  return (
+    <Page back title="Profile">
+      <AccountSettings />
+      <Section label="Account">
+        <ActionError action={leave} />
+        <ActionButton quiet icon="LogOut" label="Sign out" busy={leave.busy} onPress={leave.run} />
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,6 @@
+import { TodayScreen } from '@/features/today/screens/TodayScreen';
+
+/** Today, with the other features' parts above and below the habits. */
+export function TodayTab() {
+  return <TodayScreen above={null} below={null} />;
+}

@@ -1,0 +1,20 @@
+// Each entry is a function, so that a screen's code runs only when it is first shown.
+import { OnboardingScreen } from '@/features/account/screens/OnboardingScreen';
+import { WelcomeScreen } from '@/features/account/screens/WelcomeScreen';
+import { HabitEditorPanel } from '@/features/habits/components/HabitEditorPanel';
+import { HabitScreen } from '@/features/habits/screens/HabitScreen';
+import { HabitsScreen } from '@/features/habits/screens/HabitsScreen';
+import { HabitTemplatesScreen } from '@/features/habits/screens/HabitTemplatesScreen';
+import { MoreScreen } from './MoreScreen';
+import { ProfileScreen } from './ProfileScreen';
+
+export const laterScreens = {
+  Welcome: () => WelcomeScreen,
+  Onboarding: () => OnboardingScreen,
+  Habits: () => HabitsScreen,
+  Habit: () => HabitScreen,
+  HabitTemplates: () => HabitTemplatesScreen,
+  HabitEditor: () => HabitEditorPanel,
+  More: () => MoreScreen,
+  Profile: () => ProfileScreen,
+};

@@ -1,0 +1,13 @@
+// Every name here but Today has an entry in laterScreens.js.
+
+export const TABS = [
+  { name: 'Today', icon: 'Sun' },
+  { name: 'Habits', icon: 'ListChecks' },
+  { name: 'More', icon: 'Ellipsis' },
+];
+
+/** Any tab's stack can push these, so `navigation.navigate(name)` works from anywhere and Back returns. */
+export const PUSHED = ['Habit', 'HabitTemplates', 'Profile'];
+
+/** Full-screen activities, above the tabs. */
+export const MODALS = [];
