@@ -1,4 +1,5 @@
 import { AccountSettings } from '@/features/account/components/AccountSettings';
+import { ProSettings } from '@/features/pro';
 import { ActionButton, ActionError, Page, Section } from '@/shared/components';
 import { useAction } from '@/shared/hooks/useAction';
 import { askAndSignOut } from './signOut';
@@ -8,6 +9,7 @@ export function ProfileScreen() {
   return (
     <Page back title="Profile">
       <AccountSettings />
+      <ProSettings />
       <Section label="Account">
         <ActionError action={leave} />
         <ActionButton quiet icon="LogOut" label="Sign out" busy={leave.busy} onPress={leave.run} />
