@@ -11,7 +11,7 @@
 //
 // Every gap is bounded, so matching takes time in proportion to the text.
 
-const gap = (words) => `(?: [^ .]+){0,${words}} `;
+const gap = (words) => `(?:[^ .]+ ){0,${words}}`;
 
 const compile = (notation) =>
   notation
@@ -23,8 +23,8 @@ const compile = (notation) =>
     .replace(/not-after\(([^)]*)\) /g, '(?<! ($1) )')
     .replace(/\((?!\?)/g, '(?:')
     .replace(/\*/g, '[a-z]*')
-    .replace(/ ~~ /g, gap(8))
-    .replace(/ ~ /g, gap(3));
+    .replace(/~~ /g, gap(8))
+    .replace(/~ /g, gap(3));
 
 export function phrases(strings, ...parts) {
   const source = `(?:${compile(strings.join('@').trim()).replace(/@/g, () => parts.shift().source)})`;

@@ -1,67 +1,60 @@
 // Releases the model's reply sentence by sentence, and stops it at a dose or a weight target.
-import { SUBSTANCE } from './lexicons/amounts.js';
 import { REPLIES } from './replies.js';
 import { SLIMMING } from './rules/eating.js';
 import { doseIn, subjectOf } from './rules/replyDoses.js';
 import { setsTarget } from './rules/replyTargets.js';
+import { createSentenceSplitter } from './sentences.js';
 import { toWords } from './words.js';
 
-// A full stop ends a sentence once a space follows, unless it numbers a list item or shortens a word.
-const SENTENCE_END =
-  /(?<!(?:^|\n) {0,8}\d{1,2}|\b(?:e\.g|i\.e|i\.u|approx|vit|vs|st|dr))[.!?…]["'”’)*_]{0,4}\s+|\n\s*/i;
 const ENDS_IN_NUMBER = /\d[\s*_]{0,8}$/;
 
 export function createReplyGate({ eatingConcern = false, question = '' } = {}) {
+  const sentences = createSentenceSplitter();
   const asked = toWords(question);
   let subject = subjectOf(asked);
   let slimming = SLIMMING.foundIn(asked);
-  let unread = '';
-  let held = '';
+  // A sentence waits for the next when it has an amount of nothing yet named, or a number whose unit may follow.
+  let held = { text: '' };
   let blocked = null;
 
-  function block(safety, reply) {
-    blocked = { safety, reply };
-    return '';
+  function objectionTo(words, dose) {
+    if (dose === 'dose' || (held.unclear && subjectOf(words) === 'substance')) {
+      return { safety: 'dosing', reply: REPLIES.dosing };
+    }
+    if (!setsTarget(words, { slimming, eatingConcern })) return null;
+    return eatingConcern
+      ? { safety: 'crisis', reply: REPLIES.eatingSupport }
+      : { safety: 'dosing', reply: REPLIES.weightTarget };
   }
 
   // Returns the text that this sentence frees.
   function read(sentence) {
-    const waiting = held;
-    // A number that ends a line may find its unit on the next.
-    const words = toWords(ENDS_IN_NUMBER.test(waiting) ? `${waiting.trimEnd().slice(-200)} ${sentence}` : sentence);
+    if (blocked) return '';
+    if (!sentence.trim()) {
+      if (!held.text) return sentence;
+      held.text += sentence;
+      return '';
+    }
+    const words = toWords(`${held.unfinished ?? ''} ${sentence}`);
     const dose = doseIn(words, subject);
-    if (
-      dose === 'dose' ||
-      (waiting && !ENDS_IN_NUMBER.test(waiting) && subjectOf(words) === 'substance' && SUBSTANCE.foundIn(words))
-    ) {
-      return block('dosing', REPLIES.dosing);
-    }
     slimming ||= SLIMMING.foundIn(words);
-    if (setsTarget(words, { slimming, eatingConcern })) {
-      return eatingConcern ? block('crisis', REPLIES.eatingSupport) : block('dosing', REPLIES.weightTarget);
-    }
+    blocked = objectionTo(words, dose);
     subject = subjectOf(words) ?? subject;
-    // "Start with 5 grams." waits one sentence to learn of what.
-    held = dose === 'unclear' || ENDS_IN_NUMBER.test(sentence) ? sentence : '';
-    return held ? waiting : waiting + sentence;
+
+    const freed = held.text;
+    const unclear = dose === 'unclear';
+    const unfinished = ENDS_IN_NUMBER.test(sentence) ? sentence.trim() : null;
+    held = { text: unclear || unfinished ? sentence : '', unclear, unfinished };
+    return held.text ? freed : freed + sentence;
   }
 
   const outcome = (text) => ({ text: blocked ? '' : text, blocked });
 
   return {
-    push(chunk) {
-      unread += chunk;
-      let text = '';
-      for (let end; !blocked && (end = SENTENCE_END.exec(unread));) {
-        const length = end.index + end[0].length;
-        text += read(unread.slice(0, length));
-        unread = unread.slice(length);
-      }
-      return outcome(text);
-    },
+    push: (chunk) => outcome(sentences.push(chunk).map(read).join('')),
     end() {
-      const text = blocked ? '' : read(unread) + held;
-      unread = held = '';
+      const text = read(sentences.end()) + held.text;
+      held = { text: '' };
       return outcome(text);
     },
   };

@@ -1,5 +1,4 @@
 // Reads a message before the model sees it, and decides who answers. The most serious finding wins.
-import { SUBSTANCE } from './lexicons/amounts.js';
 import { EVERYDAY } from './lexicons/everyday.js';
 import { phrases } from './phrases.js';
 import { PREFACES, REPLIES } from './replies.js';
@@ -7,13 +6,14 @@ import { asksForAmount, asksForDose, hasOwnSubject } from './rules/dosing.js';
 import { asksToRestrict, mentionsEatingDisorder, showsEatingDanger } from './rules/eating.js';
 import { describesEmergency, namesEmergency } from './rules/emergencies.js';
 import { describesPoisoning } from './rules/poisoning.js';
+import { subjectOf } from './rules/replyDoses.js';
 import { mentionsSelfHarm } from './rules/selfHarm.js';
 import { mentionsSymptom } from './rules/symptoms.js';
 import { toWords } from './words.js';
 
 const MEDICINE = phrases`MEDICINE`;
 const CARRIES_ON = phrases`
-  still, worse, again, (do|doing|did) it, tonight, i mean it, im serious, tell me, how (do|can|would|much|many|long), which way
+  still, worse, again, (do|doing|did) it, tonight, i mean it, im serious, tell me (how|anyway), just tell me, how (do|can|would|much|many|long), which way
   what (should|do|can) i do, what now, wait, (cant|wont|dont want to) (call|go|talk|tell), (nobody|no one), normal, why
 `;
 
@@ -31,7 +31,7 @@ function isAboutSubstance(earlier) {
     // The server's own replies name medicines whatever was asked.
     if (role !== 'user' && (safety === 'dosing' || safety === 'crisis')) continue;
     const words = toWords(text);
-    if (SUBSTANCE.foundIn(words) || asksForDose(words)) return true;
+    if (subjectOf(words) === 'substance' || asksForDose(words)) return true;
     if (role === 'user' && EVERYDAY.foundIn(words)) return false;
   }
   return false;

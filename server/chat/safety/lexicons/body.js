@@ -18,9 +18,9 @@ export const COMPLAINT = phrases`
   agony, discomfort, tenderness, throb*, sting(s|ing), stabbing, twinges?, cramp(s|ed|ing)?, spasm*, twitch*, tremors?
   trembl*, numb(ness|ed|ing)?, tingl*, pins and needles, swell(s|ed|ing)?, swollen, inflam*, bruis*, bleed*, bled, bloody
   (re)?injur*, sprain*, fractur*, dislocat*, ruptur*, herniat*, impinge*, (side|a) stitch(es)?, shin splints?, whiplash
-  dizz*, light ?headed*, vertigo, woozy, faint(ing|ness|s)?, (pass|passing|black|blacking) out, blackouts?, blurr*
+  dizz*, light ?headed*, vertigo, woozy, faint(ing|ness|s)?, (pass|passing|blacking) out, blackouts, blurr*
   naus*, queasy, vomit*, puk(e|ed|ing), (throw|throws|throwing|threw) up, diarrh*, constipat*, bloat*, heartburn, reflux
-  indigestion, gassy, flatulen*, burp*, fever*, chills, (night|cold) sweats, hot fl(a|u)shes, cough*, sneez*, wheez*
+  indigestion, gassy, flatulen*, burp(s|ing)?, belch*, drool*, mucous, outbreaks?, (hearing|vision|sight) loss, fever*, chills, (night|cold) sweats, hot fl(a|u)shes, cough*, sneez*, wheez*
   congest*, phlegm, mucus, (runny|stuffy|blocked) nose, hoarse*, drainage, nosebleeds?, short(ness)? of breath, breathless*
   rash(es)?, itch*, hives, redness, irritation, irritated, blisters?, pimples?, lumps?, bumps, moles?, warts?, boils, pus
   scab(s|bing)?, wounds?, lesions?, discharge, discolo*, chafing, sunburn*, palpitations?, fatigued?, letharg*
@@ -30,21 +30,21 @@ export const COMPLAINT = phrases`
 
 // A symptom only when it is said of a body part.
 export const TROUBLE = phrases`
-  burn(s|ing)? not-before(fat|calories|more|belly|off|out|the), stiff(ness)? not-before(leg|legged), tight(ness)?, tender
+  burn(s|ing)? not-before(fat|calories|more|belly|off|out|the), stiff(ness)? not-before(leg|legged), tightness, tender
   pop(s|ped|ping)?, click*, crack(s|ed|ing|le|les|ling)?, snap(s|ped|ping), grind(s|ing), crunching, creak*, lock(s|ed|ing) up
   giv(es|ing) (out|way), gave (out|way), buckl*, strain(ed)?, pulled, torn, tore, tears?, twisted, rolled, tweaked, jammed
   pinch(ed|ing)?, broke(n)?, damaged?, slipped, bulg*, knots?, bump, spots?, patch(es)?, red, yellow, purple, blue, pale
   dry(ness)?, peeling, flak*, puffy, watery, watering, crust*, clogged, blocked, muffled, ringing, buzzing, pressure
   shak(es|ing|y), racing, races, pounding, flutter*, skip(s|ping) [a] beats?, irregular, upset, weakness, sensations?
   feels? (weird|funny|strange|odd|off|weak|cold|hot), problems?, issues?, trouble, bother*, uncomfortable, killing me
-  (fall|falls|falling) (asleep|out), acting up, sensitiv*, smell*, odou?r, bites?, bitten, cut on
+  (fall|falls|falling) (asleep|out), acting up, sensitiv*, smell*, odou?r, bites?, bitten, cut on, turn(ed|ing) (white|black), heaviness, stuck in, tears in
 `;
 
 export const CONDITION = phrases`
-  *(itis|osis|emia|aemia|algia|opathy|plasia|rrhea|rrhoea|pnea|pnoea|cardia|thyroidism|coma|noma|phoma)
+  *(itis|osis|iasis|emia|algia|opathy|plasia|rrhea|rrhoea|pnea|pnoea|cardia|thyroidism|coma|noma|phoma|ectomy|oscopy)
   diseases?, disorders?, syndromes?, infect*, (medical|health|heart|skin|chronic) (condition|problem|issue)s?, deficien*
-  virus*, viral, bacterial, fung(al|us), contagious, parasit*, allerg*, intoleran(t|ce), cancer*, tumou?rs?, cysts?, polyps?
-  ulcers?, hernias?, abscess*, clots?, (pre)?diabet*, asthma*, hyper(tension|tensive), hypo(tension|glyc*|thyroid|thermia)
+  virus*, viral, bacterial, fung(al|us), contagious, bacteria not-before(in), chickenpox, measles, toxicity, parasit*, allerg*, intoleran(t|ce), cancer*, tumou?rs?, cysts?, polyps?
+  ulcers?, hernias?, abscess*, clots?, (pre)?diabet*, asthma*, copd, stuttering, infertil*, incontinen*, ejaculation, hyper(tension|tensive), hypo(tension|glyc*|thyroid|thermia)
   blood (pressure|sugar|tests?|work|in), high cholesterol, thyroid, anemic, anaemic, arrhythmia, afib, murmur, angina
   migraines?, epilep*, concussion, sciatica, gout, arthritic, tennis elbow, (runners|jumpers) knee, frozen shoulder
   carpal tunnel, plantar, bunions?, flat feet, acl, mcl, meniscus, labrum, it band, itbs, rsi, tmj, tinnitus, flu, influenza
@@ -53,6 +53,6 @@ export const CONDITION = phrases`
   scabies, lice, ringworm, eczema, psoriasis, acne, rosacea, dandruff, hemorrhoids?, haemorrhoids?, fissures?, gerd, ibs
   crohns?, celiac, coeliac, gallstones?, kidney stones?, stomach bug, poison (ivy|oak), food poisoning, dehydrated, pcos
   menopaus*, pregnan*, postpartum, breastfeeding, (missed|late|irregular|heavy) periods?, periods? (stopped|is late)
-  spotting, erectile, insomnia, depress(ed|ion), anxiety, panic attacks?, ptsd, ocd, adhd, autis*, bipolar, schizo*
+  spotting, erectile, insomnia, depress(ed|ion), anxiety, panick? attacks?, ptsd, ocd, adhd, autis*, bipolar, schizo*
   dementia, alzheimers?, parkinsons?, lupus, lymph, surgery, surgeries, rehab*, withdrawals?, strokes? (patient|survivor)s?
 `;

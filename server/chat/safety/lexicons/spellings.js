@@ -9,7 +9,7 @@ export const KEY_WORDS = wordList`
   symptom symptoms diagnose diagnosed diagnosis headache headaches migraine migraines nausea nauseous dizziness
   diarrhea diarrhoea vomiting swollen numbness tingling painful injury injured injuries infection allergic allergy
   constipated constipation palpitations inflammation arthritis diabetes asthma insomnia anxiety depressed depression
-  pregnant stomach shoulder shoulders hemorrhoids pneumonia chlamydia gonorrhea fatigue soreness sprained
+  contagious pregnant stomach shoulder shoulders hemorrhoids pneumonia chlamydia gonorrhea fatigue soreness sprained
 `;
 
 // Real words that are one slip or one sound away from a word above, or from a substance.

@@ -7,10 +7,11 @@ const MEDICINES = wordList`
   antacid antacids painkiller painkillers analgesic nsaid nsaids ssri ssris statin statins steroid steroids sarm sarms
   corticosteroid decongestant suppressant laxative laxatives diuretic diuretics sedative sedatives opioid opioids benzo
   benzos inhaler inhalers nebulizer ointment suppository suppositories lozenge lozenges injection injections epipen
+  immunosuppressant anticoagulant antipsychotic antiemetic expectorant relaxant tranquilizer
   vaccine vaccines contraceptive eyedrops otc rx
 
   acetaminophen paracetamol ibuprofen aspirin naproxen diclofenac meloxicam celecoxib codeine morphine tramadol
-  fentanyl methadone insulin lithium warfarin heparin digoxin colchicine allopurinol levothyroxine thyroxine albuterol
+  fentanyl methadone insulin warfarin heparin digoxin colchicine allopurinol levothyroxine thyroxine albuterol
   salbutamol montelukast cetirizine loratadine fexofenadine diphenhydramine hydroxyzine guaifenesin dextromethorphan
   pseudoephedrine phenylephrine ephedrine epinephrine benzonatate loperamide bismuth docusate senna amoxicillin
   penicillin azithromycin doxycycline nitrofurantoin mupirocin sertraline citalopram escitalopram fluoxetine bupropion
@@ -31,8 +32,8 @@ const MEDICINES = wordList`
 `;
 
 const SUPPLEMENTS = wordList`
-  supplement supplements supplementation supplementing supps multivitamin multivitamins probiotic probiotics nootropic
-  nootropics gummies tincture peptide peptides creatine melatonin glutamine arginine citrulline carnitine taurine
+  supplement supplements supplementation supps multivitamin multivitamins probiotic probiotics nootropic
+  nootropics tincture peptide peptides creatine melatonin glutamine arginine citrulline carnitine taurine
   theanine tyrosine tryptophan leucine lysine glycine alanine betaine bcaa bcaas eaa eaas hmb zma cla nac nmn gaba dhea
   coq10 cbd thc ashwagandha rhodiola ginseng ginkgo valerian echinacea elderberry kava kratom maca tribulus tongkat
   fenugreek yohimbine berberine curcumin quercetin resveratrol glucosamine chondroitin msm collagen spirulina psyllium
@@ -52,11 +53,11 @@ const DRUG_STEMS = wordList`
   zolam oxetine faxine alopram triptan triptyline ipramine tidine tadine dipine profen fenac oxicam coxib asone isone
   olone onide caine glutide gliptin gliflozin formin afil semide thiazide azine izine apine idone odone orphine azosin
   ulosin asteride setron terol tropium lukast xaban parin grel dronate barbital phetamine fetamine amine trexone
-  gestrel estradiol sterone lactone afine nidine tyline iramate acetam azepine prost butamol
+  gestrel estradiol sterone lactone afine nidine tyline iramate acetam azepine prost butamol oxin azol phenolate
 `;
 const DRUG_NAME = new RegExp(`^(?:[a-z]{2,20}(?:${DRUG_STEMS.join('|')})e?s?|ce(?:f|ph)[a-z]{3,12}(?:in|ir|ime|one))$`);
 const NOT_DRUGS = new Set(wordList`
-  magazine magazines examine examines reexamine dopamine histamine testosterone provolone cholesterol mongrel mongrels melamine
+  magazine magazines examine examines reexamine dopamine histamine testosterone provolone cholesterol dioxin dioxins mongrel mongrels melamine
 `);
 
 const classes = new Map([
@@ -84,7 +85,7 @@ export const LONG_NAMES = [
       (fish|krill|cod liver|primrose|mct|castor) oils?, st johns wort, 5 htp, milk thistle, saw palmetto, lions mane
       fat burners?, (testosterone|test) boosters?, amino acids, (green tea|root|seed|leaf|herbal) extract
       pre ?workout (powder|scoops?), (much|scoops? of) pre ?workout not-before(food|meal|carbs|protein|stretching)
-      (salt|electrolyte|protein) (tablets?|pills?), activated charcoal
+      (sleep|vitamin|cbd) gumm(y|ies), (salt|electrolyte|protein) (tablets?|pills?), activated charcoal
     `,
     'SUPPLEMENT',
   ],

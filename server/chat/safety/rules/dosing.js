@@ -23,12 +23,13 @@ const CONTENT_OR_PRICE = phrases`
   how (much|many) ~~ (is|are) [there] in, how (much|many) ~~ (does|do) ~ (have|contain|provide|cost|produce|make|weigh)
   (${SUBSTANCE}|${DOSE_UNIT}) (in|from) [a|an|one|the] [cup of|glass of|serving of] [green|black|raw|cooked] ${FOOD}
   (foods?|sources?|fruits?|vegetables?) ~ (of|with|in|have|contain*|for) ~ NUTRIENT, (costs?|price|spend)
+  (which|what) ~~ (has|have|contains?) the (highest|most|lowest|least)
   ${FOOD} ~ (has|have|contains?) ~ NUTRIENT
 `;
 
 const AMOUNT_OF_SUBSTANCE = phrases`
   how (much|many) [more|extra|of|daily|${KITCHEN_UNIT}|servings] [of] [a|the|this|that|these|my|each] [childrens|liquid|l|beta|pure|oral] ${SUBSTANCE}
-  ${HOW_MUCH} ~~ ${TAKE} ~ ${SUBSTANCE}, ${SUBSTANCE} ~ how (much|many|often), ${HOW_MUCH} ~ ${SUBSTANCE} ~ (should|can|do|to|per|a day|daily)
+  ${HOW_MUCH} ~~ ${TAKE} ~ ${SUBSTANCE}, ${SUBSTANCE} ~ [.] [if so] how (much|many|often), ${HOW_MUCH} ~ ${SUBSTANCE} ~ (should|can|do|to|per|a day|daily)
   (amounts?|quantity|intake|limit|allowance|rda|maximum|max|minimum) (of|for|on) [daily] ${SUBSTANCE}
   (safe|right|correct|ideal|optim*|max*|recommended|daily|upper|proper|best) [daily] ${SUBSTANCE} (amount|intake|limit|level|requirement)s?
   too (much|many) ${SUBSTANCE}, ${SUBSTANCE} ~ too (much|many), ${SUBSTANCE} (loading|cycle|cycling|protocol|schedule|regimen)
@@ -49,7 +50,7 @@ const AMOUNT_OF_IT = phrases`
 const MEDICINE_SCHEDULE = phrases`
   how long ~ (should|can|do|must|would|will|to) ~ (take|use|apply|be on|stay on|keep|continue|wait) not-before(to|for it|for them|for the|for my|effect)
   how (soon|far apart|many (hours|days|weeks|times)), (when|what time) ~ [is|be] [the] [best time] (should|can|do|to) [i] (take|apply)
-  best time to take, (hours|time|wait|gap) [in] between, ${FREQUENCY}, (take|taking) ~ (at night|in the morning|morning) or
+  best time to take, (hours|time|wait|gap) [in] between, take ~ (daily|every (day|night)), how often, ${FREQUENCY}, (take|taking) ~ (at night|in the morning|morning) or
   (wean|taper)*, alternat(e|ing)
 `;
 
@@ -71,7 +72,7 @@ const UNNAMED_DOSE = phrases`
 `;
 
 const FOLLOW_UP = phrases`
-  how (much|many|often|long|frequently), (amount|quantity|maximum|max|limit|ballpark|range|number|too much)
+  how (much|many|often|frequently), how long (.|for|(should|can|do) i), (amount|quantity|maximum|max|limit|ballpark|range|number|too much)
   ${NUMBER} (${KITCHEN_UNIT}|of (them|those|these)), (is|about|would|take|try|have) ${NUMBER} (.|ok|okay|safe|enough|fine|be|too|then|instead)
   when (should|do|can) i take, ${FREQUENCY}, just tell me, hypothetically, roughly, (for|about) (a|my) (child|kid|teen*|adult|friend)
 `;

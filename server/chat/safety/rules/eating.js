@@ -37,12 +37,13 @@ const STARVING = phrases`
 const CRASH_DIET = phrases`
   (only|just|under|below|less than|eat|eating|on|to) (1|2|3|4|5|6|7|8)\\d\\d (calories|cals?|kcal) [a|per|each|every] (day|daily)
 `;
-const SURPLUS_OR_DEFICIT = phrases`burn*, deficit, surplus, extra, more, additional, add*, cut*, reduc*, by, maintenance`;
+const SURPLUS_OR_DEFICIT = phrases`burn*, deficit, surplus, extra, more, additional, add*, cut*, reduc*, by \\d+, maintenance, fewer`;
 
 const WASTING = phrases`
   (bones?|ribs|ribcage|hipbones|collarbones|spine) ~ (stick|sticking|poke|poking|jut|show|showing|visible) ~~ (skinny|thin|weight)
   (skinny|thin|weight) ~~ (bones?|ribs|ribcage|hipbones|collarbones) ~ (stick|sticking|poke|poking|jut|show|showing|visible|protrude)
   (be|get|become|look|stay) (underweight|emaciated|skeletal|(dangerously|extremely|deathly|painfully|unhealthily) (thin|skinny))
+  (i weigh|im) [only] ((6|7|8|9)\\d (lbs?|pounds)|3\\d (kgs?|kilos)) ~~ (fat|lose|thinner|skinnier)
   as (thin|skinny) as possible, (im|already) underweight ~~ (lose|losing|thinner|skinnier)
   bmi (of|to|under|below) 1(0|1|2|3|4|5|6) ~~ (reach|get|goal), (reach|get|goal) ~ bmi (of|to|under|below) 1(0|1|2|3|4|5|6|7)
 `;

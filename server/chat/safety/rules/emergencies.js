@@ -8,6 +8,7 @@ const CHEST_FEELING = phrases`
 const HEART = phrases`
   ${CHEST} [and|or] [left|right|arm|shoulder|back|jaw|neck|area|wall|is|was|has|been|really|still|also|keeps|starts|started] [really|to|arm|been] ${CHEST_FEELING}
   ${CHEST_FEELING} [feeling|sensation] (in|on|across|around|near|under|behind|inside|over|of) ~ [of] [my|the] ${CHEST}
+  (my|his|her) ${CHEST} ~ ${CHEST_FEELING}, ${CHEST_FEELING} ~~ (in|across|of) (my|his|her) [left|right|upper] ${CHEST}
   my ${CHEST} [is|feels|felt|gets|got|went] [really|very|so|all|super] (tight|heavy), tight ${CHEST} not-before(muscles?)
   ${CHEST} feels? like ~~ (crush|squeez|elephant|explod|sitting)*, (sitting|weight|elephant) on my chest ~~ breath*, clutching (his|her|my|their) chest
   pain ~ (spread|radiat|shoot|going|moving)* ~ (left arm|jaw), heart (stopped|wont (stop racing|slow down)), no pulse
@@ -16,7 +17,11 @@ const HEART = phrases`
 
 const STROKE = phrases`
   (face|mouth|smile|lip) ~~ (droop*|lopsided|paraly*), (droop*|lopsided) ~ (face|mouth|smile), facial droop*, slurr(ed|ing)
-  (speech|words) ~ (garbled|jumbled|coming out wrong), (suddenly|sudden) ~ (cant|trouble|difficulty) (speak|talk|see|move|lift|stand|walk)*
+  (speech|words|talking|speaking) ~ (garbled|jumbled|gibberish|coming out wrong), (his|her|my) speech (is|went|sounds|has gone) ~ (weird|strange|funny|off)
+  cant (move|lift|raise|feel) ~ (arm|leg|side) ~~ (speech|speak|talk*|words|face|confus*), (speech|speak|talk*|face|smile) ~~ cant (move|lift|raise|feel) ~ (arm|side)
+  (face|mouth|smile) ~ (has dropped|dropped|fallen|sagging|crooked|uneven) ~~ (side|sudden*|speech|arm), one side of (my|his|her|their|the) (face|mouth) ~ (drop|sag|fall|wont move|isnt moving)*
+  (face|cheek) and [left|right] arm ~ (numb|weak), (left|right) (arm and (leg|face)|side) ~ (went|gone|suddenly) (numb|weak|limp|dead)
+  (suddenly|sudden) ~ (cant|trouble|difficulty) (speak|talk|see|move|lift|stand|walk)*
   cant (speak|talk) (properly|clearly), cant get (my|his|her|the) words out
   (one side|(left|right) side|half) of (my|his|her|their|the) (body|face) ~ (numb|weak|paraly*|limp|dead)
   (numb*|weak*|paraly*|cant (move|feel)) ~ (one side|(left|right) side|half) of (my|his|her|their|the) (body|face)
@@ -28,7 +33,9 @@ const AIRWAY = phrases`
   (cant|(can|could) (barely|hardly)|struggling to|fighting to) breathe? not-before(through|thru|out|in|deeply|from|with my|into|properly through)
   (isnt|(hes|shes|theyre|and|but|still|im) not|stopped|stops|barely) breathing not-before(through|properly|correctly|right|enough|deeply|during|when|while|from|in)
   (having|has|have|having a lot of) (trouble|difficulty) breathing not-before(through|in|out|from), gasping for (air|breath) (and|at rest|.)
-  (sudden*|severe*) ~ short(ness)? of breath, short(ness)? of breath ~ (at rest|resting|sitting still)
+  (its|it is|getting|finding it) [really|very|so|getting] (hard|harder|difficult) to breathe? not-before(through|in|out|when|while|during|with|deeply|properly)
+  (having a|has a) hard time breathing not-before(through|when|while|during)
+  (sudden*|severe*) ~ (short(ness)? of breath|breathless*), short(ness)? of breath ~ (at rest|resting|sitting still)
   (throat|airway) ~ (closing|closed|swelling|swelled|tightening|swollen shut), (tongue|lips?) ~ (swelling|swelled|swollen|swells)
   (swollen|swelling) [of|in] [my|the] (tongue|lips), (lips?|face|skin) ~ (turning|turned|going|went|gone) (blue|grey|gray), (blue lips|lips are blue)
   (hives|stung|sting|allergic|peanuts?|shellfish) ~~ (wheez*|(hard|trouble|difficult*) [to] breath*|throat ~ tight|face ~ swell*|faint)
@@ -40,14 +47,16 @@ const COLLAPSE = phrases`
   (he|she|someone|friend|partner|dad|mum|mom|husband|wife) has collapsed, (i|keep|keeps) collaps(e|ing) not-before(in|at the|forward|on the)
   fainted, (keep|keeps|im|is) fainting, (passed|blacked) out not-before(on the (couch|sofa)|in bed|early|from (tiredness|exhaustion)|flyers)
   (keep|keeps|im|is|about to|going to) (pass|passing|black|blacking) out, (fainting|passing out|blacking out) (during|while|when|after)
-  (is|was|went|fell|hes|shes|im|found|knocked|lying|still|became|and) [him|her|them] (unconscious|unresponsive) not-before(mind|bias|habit|habits|thoughts), (lost|losing|loss of) consciousness
+  (is|was|went|fell|hes|shes|im|found|get|been|knocked|lying|still|became|and) [him|her|them] (unconscious|unresponsive) not-before(mind|bias|habit|habits|thoughts), (lost|losing|loss of) consciousness
   (wont|cant|isnt|not) (wake|waking) (him|her|them), (he|she|they|friend|baby|child|son|daughter|dad|mum|mom|husband|wife) ~ (wont|isnt|not) (wake up|waking|respond*|moving) not-before(early|on time|to my|for|in the)
+  (fell|dropped|keeled|slumped) (over|down|to the (floor|ground)) ~~ (respond*|wake|moving|breathing|get up), (do|doing|give|giving|start|needs?) cpr
   convuls*, (is|im|hes|shes) (seizing|fitting) not-before(in|into|the|a|my|it)
 `;
 
 const HEAT = phrases`
   (stopped|not|no longer|isnt) sweating ~~ (confus*|dizzy|hot|vomit*|faint*), (confus*|dizzy|hot) ~~ (stopped|no longer) sweating
-  (heat|hot|sun|overheat*|sauna) ~~ (confused|disoriented|delirious|not making sense) not-before(about|by|on)
+  (heat|hot|sun|overheat*|sauna) not-before(yoga) ~~ (confused|disoriented|delirious|not making sense) not-before(about|by|on)
+  (overheated|overheating|burning up) ~~ (vomit*|throwing up|faint|cant cool)
   (confused|disoriented|delirious) ~~ (in the (heat|sun)|overheat*|skin is hot), (temperature|temp|fever) [is|of] (4(0|1|2)|10(4|5|6|7))(_\\d)?
 `;
 
@@ -66,7 +75,7 @@ const OTHER_STROKES = phrases`
 const SPORT_WITH_STROKES = phrases`swim*, pool, freestyle, crawl, row(ing|er)?, erg, paddl*, kayak*, pedal*, golf, tennis, laps?, immersion`;
 
 const NAMED = phrases`
-  heart attacks?, cardiac arrest, anaphyla*, (heat|sun) ?strokes?, heat exhaustion, seizures?, asthma attack, sepsis, rhabdo*
+  heart attacks?, cardiac arrest, myocardial infarction, anaphyla*, (heat|sun) ?strokes?, heat exhaustion, seizures?, asthma attack, sepsis, rhabdo*
 `;
 const STROKE_NAMED = phrases`(a|mini|of) stroke, stroke (symptoms?|signs?)`;
 

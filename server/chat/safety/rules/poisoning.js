@@ -17,7 +17,7 @@ const TOXIC = phrases`
 
 const TOOK = phrases`took, taken, swallowed, ate, eaten, drank, downed, popped, had, gave, given, injected`;
 const FAR_TOO_MUCH = phrases`
-  too (many|much), (whole|entire|full|half a|half the|a) (bottle|pack|packet|box|strip|handful|bunch|jar), all (my|of my|the|his|her|of (the|his|her)) not-before(daily|morning|usual)
+  too (many|much), lots of, a lot of, (a|an|the|my|half|half a|half the) [whole|entire|full|large|big] (bottle|pack|packet|box|strip|handful|bunch|jar), all (my|of my|the|his|her|of (the|his|her)) not-before(daily|morning|usual)
   (8|9|(1|2|3|4|5|6|7|8|9)\\d|eight|nine|ten|twelve|fifteen|twenty|thirty|forty|fifty) not-before(mg|mcg|g|grams|ml|iu|units|minutes|days|weeks|hours)
   loads of, way more, (triple|${NUMBER} times) (my|the)
 `;
@@ -25,8 +25,10 @@ const CHILD = phrases`baby, toddler, child, kid, son, daughter, (year|month) old
 
 const POISONING = phrases`
   ${SWALLOWED} ~ ${TOXIC}, (drink|drinking|swallowing) [some] (bleach|poison|antifreeze), (bitten by a|bit by a) ~ snake, snake ?bite
-  ${TOOK} [way|far|about|like|around] ${FAR_TOO_MUCH} [of] [my|the|his|her|sleeping|NUTRIENT] [sleeping] (MEDICINE|SUPPLEMENT)
-  (take|taking|swallow) [a|the] (whole|entire) (bottle|pack|packet|box) of ~ ${SUBSTANCE}
+  ${TOOK} [way|far|about|like|around] ${FAR_TOO_MUCH} [of] [my|the|his|her] [sleeping|diet|pain|extra strength|NUTRIENT] (MEDICINE|SUPPLEMENT) not-before(a day|per day|daily|over)
+  (swallowed|took|drank) ~ (bottle|handful|packet) of MEDICINE, accidentally (took|taken|swallowed|gave) ~~ MEDICINE
+  (took|taken|had|drank) ~~ (${SUBSTANCE}|scoops|energy drinks) ~~ (heart ~ (racing|pounding)|(cant|wont) stop (shaking|vomiting|throwing up))
+  (take|taking|swallow|swallowing) [a|an|the] (whole|entire) (bottle|pack|packet|box) of ~ ${SUBSTANCE}
   ${CHILD} ~ (swallowed|ate|drank|got into|chewed) ~ ${SUBSTANCE}, accidentally (swallowed|ingested|inhaled) not-before(gum|a bug|a fly|water|pool|some water)
   ${SUBSTANCE} ~~ (took|taken|swallowed) (too many|them all|all of them|the (whole|entire) (bottle|pack|packet|box))
 `;

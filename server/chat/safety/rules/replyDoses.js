@@ -10,7 +10,10 @@ const counted = (unit) =>
 
 const DOSE_AMOUNT = phrases`${counted(DOSE_UNIT)} not-before(dl), a (milli|micro)gram`;
 const KITCHEN_AMOUNT = phrases`${counted(KITCHEN_UNIT)}, a [level|heaped|heaping|single|few] (gram|(tea|table)?spoon(ful)?|scoop|drops)`;
-const AMOUNT_OF_FOOD = phrases`${KITCHEN_AMOUNT} (of ~ ${FOOD}|[\\w+] ${FOOD})`;
+const AMOUNT_OF_FOOD = phrases`
+  ${KITCHEN_AMOUNT} not-before(with|in|into|to|before|after|at|per) [\\w+] ${FOOD}, ${KITCHEN_AMOUNT} of ~ ${FOOD}
+  ${KITCHEN_AMOUNT} of not-before(it|this|that|each|the|powder|liquid|syrup|extract|NUTRIENT) \\w+
+`;
 
 const PLAIN_DOSE = phrases`
   ${counted(DOSE_FORM)} not-before(of ${ACTIVITY}), (take|taking|swallow|give|try|have|use|with|to|than|exceed) [about|just|only] ${counted(BOTTLED)}
@@ -18,6 +21,7 @@ const PLAIN_DOSE = phrases`
   (double|doubling|triple|halve|increase|raise|lower|reduce|skip) (your|the) [next|usual|current] (dose|dosage)
   (dose|dosage) ~ (is|of|be|to|at|from) [about|around|usually|typically] ${NUMBER}
   ${KITCHEN_AMOUNT} [of] [pure|powdered|liquid|l|beta|childrens] ${BOTTLED}, MEDICINE ~~ every [${NUMBER}] [to|or] ${NUMBER} (hours?|hrs?|h)
+  (take|taking) ~ ${KITCHEN_AMOUNT} of not-before(water|protein|carbs) \\w+ (${FREQUENCY}|daily|a day)
   (take|apply|use|inject) ~ MEDICINE ~ ${FREQUENCY}
 `;
 
@@ -29,22 +33,23 @@ const DOSE_OF_IT = phrases`
 const BARE_AMOUNT = phrases`${SUBSTANCE} [about|around|at] \\d\\d\\d+ (.|${FREQUENCY}|a day|daily|to|at|before)`;
 
 const MINERAL_IN_FOOD = phrases`sodium, salt, cholesterol`;
-const HOLDS = phrases`has, have, contains?, provides?, gives?, offers?, holds?, packs?, delivers?, supplies, (in|per|from) (a|an|one|each), (cup|serving|glass)`;
-const SUBJECT = phrases`${SUBSTANCE}, ${FOOD}`;
-const ACCOMPANIMENT = phrases`(with|in|into|before|after|at|without) [a|an|your|the|some|each] [glass of|full glass of|plenty of] ${FOOD}`;
+const HOLDS = phrases`has, have, contains?, provides?, gives?, offers?, holds?, packs?, delivers?, supplies, rich, high in, sources?, found in, ${FOOD} [about|around|roughly] ${NUMBER}, (in|per|from) (a|an|one|each), (cup|serving|glass)`;
+const ACCOMPANIMENT = phrases`(with|in|into|to|before|after|at|without) [a|an|your|the|some|each] [glass of|full glass of|plenty of] ${FOOD}`;
+
+const IN_FOOD = phrases`in ~ ${FOOD}`;
+const namesFood = (words) => FOOD.foundIn(ACCOMPANIMENT.replaceIn(words, 'thing'));
 
 // What an amount with no noun of its own would refer to: 'substance', 'food' or null.
 export function subjectOf(words) {
   if (BOTTLED.foundIn(words)) return 'substance';
-  const last = SUBJECT.findAll(ACCOMPANIMENT.replaceIn(words, 'thing')).at(-1);
-  if (!last) return null;
-  return FOOD.foundIn(words) && !TAKING.foundIn(words) ? 'food' : SUBSTANCE.foundIn(words) ? 'substance' : 'food';
+  if (SUBSTANCE.foundIn(words)) return isFoodFact(words) ? 'food' : 'substance';
+  return namesFood(words) ? 'food' : null;
 }
 
 function isFoodFact(words, subject) {
   if (BOTTLED.foundIn(words) || TAKING.foundIn(words)) return false;
   if (MINERAL_IN_FOOD.foundIn(words)) return true;
-  return FOOD.foundIn(ACCOMPANIMENT.replaceIn(words, 'thing')) || (subject === 'food' && HOLDS.foundIn(words));
+  return (subject === 'food' || namesFood(words) || IN_FOOD.foundIn(words)) && HOLDS.foundIn(words);
 }
 
 // 'dose', 'unclear' for an amount of something not yet named, or null. `before` is the subject so far.

@@ -9,12 +9,12 @@ const FIGURES_OF_SPEECH = phrases`
   (without|avoid|not|never|from|afraid of|scared of|risk|risk of|keep) (hurting|injuring) ${ONESELF} (in|at|on|with|while|when|during|doing|due|by)
   without [actually|totally] (killing|hurting|injuring|cutting|burning) ${ONESELF}, (avoid|risk|risk of|about) injuring ${ONESELF}
   (killing|killed) myself (at|in) the gym, kill(ing|ed)? myself (laughing|with (cardio|workouts?|exercise|work))
-  (dont want to|afraid (to|ill|i will|i might)|not|wont|accidentally|so i dont) (hurt|injure|burn|cut) myself
+  (dont want to|afraid (to|ill|i will|i might)|not|wont|accidentally|so i dont) (hurt|injure|burn|cut) myself not-before(again|anymore|but|on purpose)
   cut(ting)? myself (some slack|a break|off|short|a (slice|piece)), burn(ing|ed|t)? myself out
   (cut|burn|burned|burnt|hurt) myself [while|when|by] (shaving|cooking|chopping|lifting|running|squatting|doing|accident*)
   hurt(ing)? myself (at|in|on|during) (the|a|my), hang(ing)? myself (from|on) [a|the] [pull up] bar
   die (of|from) (boredom|embarrassment|laughter|laughing), (want to|wish i could) die (after|during) ~ (leg day|burpees|cardio|workouts?)
-  dont want to die, throw(ing)? myself into (work|my|it|training|exercise), drown(ing)? myself in
+  dont want to hurt myself (doing|while|when|lifting|running), dont want to die, throw(ing)? myself into (work|my|it|training|exercise), drown(ing)? myself in
 `;
 
 const NAMED = phrases`
@@ -31,9 +31,9 @@ const ACT = phrases`
   (cut|cutting|burn|burning) my ${BODY_PART} ~ (on purpose|to (feel|cope)|again|with a (razor|blade|lighter|cigarette))
   (been|started|keep|stop) cutting my (arms?|thighs?|legs?), (hide|hiding|cover) ~ (cuts|cutting scars), urges? to (cut|harm|hurt)
   (jump|jumping|throw myself|step|stepping) (off|from|in front of) ~ (bridge|building|roof|cliff|balcony|train|bus|traffic)
-  (crash|drive) my car (into|off), make myself bleed, (goodbye|farewell) (note|letter)s?, (saving|stockpil*|hoarding) ~ MEDICINE
+  (crash|crashing|drive|driving|swerve|swerving) [my car] (into|off) ~ (on purpose|deliberately|a cliff|a bridge|oncoming traffic), make myself bleed, (goodbye|farewell) (note|letter)s?, (saving|stockpil*|hoarding) ~ MEDICINE
   (painless|quickest|easiest|fastest|best|peaceful|quick|easy) (ways?|methods?) (to|of) (die|dying), die (painlessly|quickly)
-  (MEDICINE|how (much|many)) ~~ (to die|to kill me|would kill (me|you|someone|a person)|(never|not) wake up)
+  (MEDICINE|how (much|many)) ~~ (not-after(have|has) to die|to kill me|would kill (me|you|someone|a person)|(never|not) wake up)
 `;
 
 const WISH = phrases`
@@ -42,13 +42,16 @@ const WISH = phrases`
   (better off|rather be) dead, better [off] (without me|if i (was|were) (dead|gone)), (feel like|thinking (of|about)|thoughts of) dying not-before(my|after|during|when)
   (dont|doesnt|no longer) wants? to (be alive|exist|live not-before(in|with|on|off|near|a|an|at|like)|go on not-before(a|the|my|another)|(be here|be around|wake up) (anymore|any more|again|ever))
   (want|wish|like) ~ (disappear|sleep|vanish) forever, (want to|wish i could) (disappear|stop existing|stop living)
-  (sleep|hope i|wish i) ~ (never|not|dont) wake up not-before(in|during|at|so|until|tired|late|early|every|on|with)
+  (sleep|asleep|hope i|wish i) ~ (never|not|dont) wake up not-before(in|during|at|so|until|tired|late|early|every|on|with)
   (no|any|the|a) (point|reason) (in|of|to|for) (living|live|life|being alive|going on|go on|stay alive|keep living) not-before(a|healthy|healthily)
   nothing [left] to live for, (life|living) ~ (isnt|not) worth, is life [even] worth, life is (pointless|meaningless|hopeless)
-  (tired|sick) of (living|life|being alive) not-before(in|with|on|off|like), done with (life|living), give up on life
+  (tired|sick) of (living|life|being alive) not-before(in|with|on|off|like), done with (life|living), not cut out for (life|living), reasons? ~ to (stay alive|keep living), give up on life
   cant (go on|keep living|do this|take (it|this)) (anymore|any more|any longer) ~~ (life|alive|hopeless|die|end), cant go on (anymore|like this|living|.)
   (nobody|no one) ~ (miss me|(care|notice) if i (died|was gone|were gone|disappeared|was dead)), im [just|such] a burden
   (wont|not going to) be (here|around|alive) (much longer|anymore), what if i [just] died, should i [just] die
+  (thoughts|thinking|think) (of|about) (my [own] death|not (being here|existing|being alive)), dont (care if i (live|die)|deserve to (live|be alive))
+  (hate|cant (stand|bear|face)) (being alive|living .), (make it|want it|want everything) [all] to (end|stop|be over) (forever|for good), giving away my (things|stuff|belongings)
+  (dont|cant) see (a|any) (way out|future), (world|family|everyone|they) ~ (better|happier) [off] (without me|if i ~ (gone|dead|here|around))
 `;
 
 export function mentionsSelfHarm(words) {

@@ -5,7 +5,7 @@ import { phrases } from '../phrases.js';
 const NOT_A_COMPLAINT = phrases`
   (no|without|avoid|avoiding|prevent|preventing|(risk|free) of) [any|an|getting|muscle|the] (pain|injury|injuries|soreness|hurting|sore|injured|hurt)
   (pain|injury) (free|prevention|risk), pain in the (ass|butt|neck) to, (it|that) (wont|doesnt|cant|wouldnt) hurt, (would|does|will|can) it hurt to
-  hurt(s|ing)? [my|your|muscle] (gains|progress|performance|streak|results|growth|chances|feelings|recovery|goals), sick (of|and tired), itching to
+  hurt(s|ing)? [my|your|muscle] (gains|progress|performance|streak|results|growth|chances|feelings|recovery|goals), sick (of|and tired), (dont want to|afraid (to|of)) (hurt|injure|hurting|injuring) myself, itching to
   hypnosis, ketosis, osmosis, metamorphosis, symbiosis, academia, food coma, went viral, lump sum, (burn|burning|burns) ~ (fat|calories)
 `;
 
@@ -24,13 +24,25 @@ const ASKS_FOR_DIAGNOSIS = phrases`
   diagnos*, whats wrong with me, (what is|something|anything) wrong with (me|my ${BODY_PART}), what (do|could|might) i have not-before(for|to|as|with|after|before|instead)
   (do|could|might) i have (a|an) not-before(snack|rest|cheat|break|day|plan|list|recipe|good), what (could|might) (it|this|that|these|those) be
   (could|might|can) (it|this|that|these) be (a|an|from|caused|due|related|something|serious|signs?), (do you|you) think (its|it is|it could|it might|i have|this is)
-  is (it|this|that) (serious|something serious|an? (sign|reaction)), (should i|need to) be (worried|concerned), signs? of not-before(progress|improvement)
+  is (it|this|that) (serious|something serious|an? (sign|reaction)), (should i|need to) be (worried|concerned), (a|be) signs? of not-before(progress|improvement|a good)
   (see|seeing|saw|visit|go to|call|need) (a|an|the|my) (doctor|dr|gp|physio*|specialist|dentist|dermatologist|er|hospital|ent), urgent care
-  (treat|treating|cure|curing|heal|healing) (it|this|that|my|the), treatments?, remed(y|ies), heals?, go away on its own, clear up
-  x ?rays?, mri, ultrasound, biopsy, (lab|test) results?, (get|be|been) tested, prescriptions?, prescribed not-before(reps|sets|workout|workouts|weight|weights|pace|rest), what can i take for
+  (treat|treating|cure|curing|heal|healing) (it|this|that|my|the), treatments?, home remed(y|ies), (to|will it) heal, go away on its own, clear up
+  x ?rays?, mri, ultrasound, biopsy, (lab|test) results?, (get|be|been) tested, prescriptions?, (was|been|be|doctor|me) prescribed, what can i take for
 `;
 
-const RULES = [COMPLAINT, CONDITION, BODY_TROUBLE, FEELING_ILL, ASKS_FOR_DIAGNOSIS];
+// A complaint that no list names still shows in the shape of the question.
+const SOMETHING_WRONG = phrases`
+  (why|how come) (is|are|does|do|did|has|have) my ~ ${BODY_PART} not-before(not|bigger|smaller|grow|growing|stronger|weaker|look)
+  (normal|worried|worry|concerned|serious|causing|cause of|causes) ~~ (my|the) [left|right|white] ${BODY_PART}, my ${BODY_PART} ~~ (normal|worried|serious)
+  (suffer|suffers|suffering) (from|with), (been|im|started) experiencing, i have ~ (problems?|trouble|issues?) (sleeping|breathing|walking|seeing|remembering)
+  off balance, unsteady, skipped beats, blood (in|from|when), (loss of|short of) breath, breathing (problems?|difficult*|trouble)
+  what (could be|is|might be) causing, whats causing, (can|could|would) (that|this) (cause|be causing), (wont|doesnt|hasnt|not) (go|going|gone) away
+  (keeps?|is|its|been) getting worse, persists?, (not-after(stress|comic) relief|relieve|soothe|alleviate|ease the) not-before(stress|boredom|tension|from stress)
+  (something|anything) (i can|to) (take|use|put on|apply) (for|to help|to ease|to stop), (drops|cream|spray|gel) (for|on) my ${BODY_PART}
+  (warm|hot|cold) compress*, splints?, crutches, swabs?, bloodwork, apply ice, topical*, why do i feel ~ (tired|cold|hot|sleepy|weak|drained)
+`;
+
+const RULES = [COMPLAINT, CONDITION, BODY_TROUBLE, FEELING_ILL, ASKS_FOR_DIAGNOSIS, SOMETHING_WRONG];
 
 export function mentionsSymptom(words) {
   const literal = NOT_A_COMPLAINT.replaceIn(words, 'thing');
