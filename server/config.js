@@ -15,7 +15,7 @@ const number = (min, max) => {
 const settingsSchema = z.object({
   PORT: number(0, 65535).int('must be a whole number').default(3000).describe('Default 3000; 0 takes any free port'),
   HOST: text.describe('Default 127.0.0.1 in local mode, else 0.0.0.0'),
-  DATA_DIR: text.describe("Folder of the SQLite database; default is in the user's data folder"),
+  DATA_DIR: text.describe("Folder of the SQLite database and the editor's media; default is in the user's data folder"),
   DATABASE_URL: text
     .refine((value) => !value || /^postgres(ql)?:\/\//.test(value), 'must be a postgres:// address')
     .describe('A postgres:// address, to use PostgreSQL'),
@@ -80,6 +80,7 @@ export function readConfig(env, { local = false } = {}) {
     port: settings.PORT,
     host: settings.HOST ?? (local ? '127.0.0.1' : '0.0.0.0'),
     sqliteFile: join(dataDir, 'wellness.sqlite'),
+    mediaDir: join(dataDir, 'media'),
     databaseUrl: settings.DATABASE_URL,
     publicUrl: publicUrl?.origin,
     trustProxy: trustedProxies(settings.TRUST_PROXY),

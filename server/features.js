@@ -4,6 +4,7 @@ import { signInRoutes } from './accounts/signInRoutes.js';
 import { contentRoutes } from './content/routes.js';
 import { healthRoutes } from './http/health.js';
 import { linkRoutes } from './links/routes.js';
+import { mediaRoutes } from './media/routes.js';
 import { syncRoutes } from './sync/routes.js';
 
 // prettier-ignore
@@ -14,4 +15,5 @@ export const features = [
   syncRoutes,
   contentRoutes,
   linkRoutes,
+  mediaRoutes,
 ];
