@@ -2,6 +2,7 @@
 // Both databases take the same columns: instants and JSON are text, and booleans are 0 or 1.
 import * as accounts from '../accounts/migration.js';
 import * as content from '../content/migration.js';
+import * as mindfulness from '../mindfulness/migration.js';
 import * as platform from '../platform/migration.js';
 import * as sync from '../sync/migration.js';
 
@@ -10,4 +11,5 @@ export const migrations = {
   '002-accounts': accounts,
   '003-sync': sync,
   '004-content': content,
+  '040-mindfulness': mindfulness,
 };

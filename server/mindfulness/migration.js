@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+import { LIMITS, SESSION_SECONDS, SESSION_TYPES } from '../../core/index.js';
+import { hasLength, isWholeBetween } from '../database/checks.js';
+import { primary, required } from '../database/columns.js';
+
+const isKnownType = sql`type in (${sql.join(SESSION_TYPES.map(({ id }) => sql.lit(id)))})`;
+
+const isAudioAddress = sql`(substr(audio_url, 1, 7) = '/audio/' or substr(audio_url, 1, 8) = 'https://')
+  and length(audio_url) between 9 and 2000 and audio_url not like '% %'`;
+
+export async function up(db) {
+  await db.schema
+    .createTable('mindfulSessions')
+    .addColumn('id', 'text', primary)
+    .addColumn('title', 'text', required)
+    .addColumn('description', 'text')
+    .addColumn('type', 'text', required)
+    .addColumn('lengthSec', 'integer', required)
+    // /audio/<file> is a file that ships with the server, or one in DATA_DIR/audio.
+    .addColumn('audioUrl', 'text', required)
+    // The breathing guide's pattern, in seconds. It starts with the audio.
+    .addColumn('inhale', 'integer')
+    .addColumn('hold', 'integer')
+    .addColumn('exhale', 'integer')
+    .addCheckConstraint('id_has_1_to_60_characters', hasLength('id', 60))
+    .addCheckConstraint('title_has_1_to_60_characters', hasLength('title', LIMITS.name))
+    .addCheckConstraint('description_has_1_to_200_characters', hasLength('description', 200))
+    .addCheckConstraint('type_is_breathing_bodyscan_or_short', isKnownType)
+    .addCheckConstraint(
+      'length_sec_is_60_to_1200',
+      isWholeBetween('lengthSec', SESSION_SECONDS.min, SESSION_SECONDS.max),
+    )
+    .addCheckConstraint('audio_url_is_an_audio_path_or_https_without_spaces', isAudioAddress)
+    .addCheckConstraint('inhale_is_1_to_20', isWholeBetween('inhale', 1, 20))
+    .addCheckConstraint('hold_is_0_to_20', isWholeBetween('hold', 0, 20))
+    .addCheckConstraint('exhale_is_1_to_20', isWholeBetween('exhale', 1, 20))
+    .addCheckConstraint(
+      'inhale_hold_and_exhale_are_all_set_or_all_null',
+      sql`(inhale is null) = (hold is null) and (hold is null) = (exhale is null)`,
+    )
+    .execute();
+}
