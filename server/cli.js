@@ -14,6 +14,8 @@ Serves the API and the web app.
 Settings, from the environment:
 ${describeSettings()}`;
 
+const CONNECT_A_MODEL = 'To connect a model, set MODEL_URL, such as http://127.0.0.1:8080/v1 (see docs/chat.md).';
+
 async function main() {
   const options = { local: { type: 'boolean' }, help: { type: 'boolean', short: 'h' } };
   const { local, help } = parseArgs({ options }).values;
@@ -27,6 +29,8 @@ async function main() {
   });
   await app.listen({ port: config.port, host: config.host });
   console.log(`Wellness Habit Builder is running${local ? ' in local mode' : ''} at ${app.listeningOrigin}`);
+  if (!config.model.url)
+    console.log(`${local ? 'The built-in guide answers the chat' : 'The chat is off'}. ${CONNECT_A_MODEL}`);
 }
 
 main().catch((error) => {

@@ -1,6 +1,8 @@
 // Each feature is a Fastify plugin. Its routes need a bearer token unless they set `config: { public: true }`.
 import { profileRoutes } from './accounts/profileRoutes.js';
 import { signInRoutes } from './accounts/signInRoutes.js';
+import { billingRoutes } from './billing/routes.js';
+import { chatRoutes } from './chat/routes.js';
 import { contentRoutes } from './content/routes.js';
 import { healthRoutes } from './http/health.js';
 import { linkRoutes } from './links/routes.js';
@@ -16,4 +18,6 @@ export const features = [
   contentRoutes,
   linkRoutes,
   mediaRoutes,
+  billingRoutes,
+  chatRoutes,
 ];

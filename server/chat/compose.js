@@ -45,8 +45,8 @@ export async function composeReply(answerer, verdict, context, { signal, onText 
     text: (preface + answer).trimEnd(),
     safety: verdict.safety,
     source: answerer.source,
-    stopped: ending === 'aborted',
-    truncated: ending === 'length',
+    ...(ending === 'aborted' && { stopped: true }),
+    ...(ending === 'length' && { truncated: true }),
     proposal,
   };
 }

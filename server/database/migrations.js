@@ -1,6 +1,7 @@
 // One file for each feature, exporting `up(db)`. They run in name order; one added late still runs.
 // Both databases take the same columns: instants and JSON are text, and booleans are 0 or 1.
 import * as accounts from '../accounts/migration.js';
+import * as chat from '../chat/migration.js';
 import * as content from '../content/migration.js';
 import * as mindfulness from '../mindfulness/migration.js';
 import * as platform from '../platform/migration.js';
@@ -12,4 +13,5 @@ export const migrations = {
   '003-sync': sync,
   '004-content': content,
   '040-mindfulness': mindfulness,
+  '005-chat': chat,
 };

@@ -14,7 +14,7 @@ export const notFound = (message = 'There is nothing here.') => new ApiError(404
 /** The schemas' own messages are sentences that name their field; zod's stock ones need it added. */
 export const describeIssue = (path, message) => (message.endsWith('.') ? message : `${path || 'The body'}: ${message}`);
 
-function toApiError(error, request) {
+export function toApiError(error, request) {
   if (error instanceof ApiError) return error;
   if (error.validation) {
     const [{ instancePath, message }] = error.validation;

@@ -74,6 +74,7 @@ async function eraseDeletedHabits(trx, { userId, changed }) {
   for (const table of ['habitLogs', 'habitDays']) {
     await trx.deleteFrom(table).where('userId', '=', userId).where('habitId', 'in', ids).execute();
   }
+  await trx.deleteFrom('packedLogs').where('userId', '=', userId).execute();
 }
 
 export async function saveLedgers(trx, ledgers) {

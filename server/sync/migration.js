@@ -41,6 +41,9 @@ export async function up(db) {
     .execute();
   await index('habit_days_by_seq', 'habitDays', ['seq']);
 
+  // A copy of habit_days as of `seq`, which trackedHabits.js rebuilds whenever it is missing.
+  await accountTable('packedLogs', []).addColumn('logs', 'text', required).execute();
+
   // A random tag for each value that the counter has rested at. A restored database lacks the later ones.
   await accountTable('syncMarks', ['seq']).addColumn('tag', 'text', required).execute();
 }

@@ -1,0 +1,67 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import { sql } from 'kysely';
+import { testApp } from '../testing/app.js';
+import { chatSetUp, newThread } from '../testing/chat.js';
+
+const present = (person, platform, receipt) => person.post('/billing/receipt', { platform, receipt, proUntil: '2099' });
+
+async function runFromDocs(db, heading) {
+  const page = await readFile(new URL('../../docs/chat.md', import.meta.url), 'utf8');
+  const [, statement] = /```sql\n([^]*?)```/.exec(page.slice(page.indexOf(`# ${heading}\n`)));
+  return (await sql.raw(statement).execute(db)).rows;
+}
+
+test('a test receipt turns Pro on for 30 days and off again, and nothing else does', async (t) => {
+  const person = await (await testApp(t, { now: '2026-06-01T12:00Z' })).signUp();
+  assert.equal((await person.get('/billing')).body.mode, 'test');
+  assert.equal((await person.patch('/me', { tier: 'pro', proUntil: '2099-01-01' })).body.user.tier, 'free');
+  assert.equal((await present(person, 'test', 'constructor')).body.error.code, 'invalid_receipt');
+  assert.equal((await present(person, 'ios', 'pro')).body.error.code, 'invalid_receipt');
+
+  const { user } = (await present(person, 'test', 'pro')).body;
+  assert.deepEqual([user.tier, user.proUntil], ['pro', '2026-07-01T12:00:00.000Z']);
+  assert.equal((await present(person, 'test', 'expired')).body.user.tier, 'free');
+  assert.equal((await (await newThread(person)).send('Hello')).status, 403);
+});
+
+test('outside local mode, with no verifier, billing is unavailable', async (t) => {
+  const person = await (await testApp(t, { local: false })).signUp();
+  const { status, body } = await present(person, 'test', 'pro');
+  assert.deepEqual([status, body.error.code], [503, 'billing_unavailable']);
+  assert.deepEqual(
+    [(await person.get('/billing')).body.mode, (await person.get('/me')).body.user.tier],
+    [null, 'free'],
+  );
+});
+
+test('outside local mode a verifier decides, and never sees a test receipt', async (t) => {
+  const verifier = { verify: t.mock.fn(async () => ({ expiresAt: Date.UTC(2099, 0) })) };
+  const api = await testApp(t, { local: false, beforeRoutes: (app) => app.decorate('receiptVerifier', verifier) });
+  const person = await api.signUp();
+  assert.equal((await present(person, 'test', 'pro')).status, 400);
+  assert.equal((await present(person, 'ios', 'signed')).body.user.proUntil, '2099-01-01T00:00:00.000Z');
+  assert.deepEqual(
+    verifier.verify.mock.calls.map((call) => call.arguments[1].userId),
+    [person.id],
+  );
+});
+
+test('the manual’s SQL grants Pro to one member until its date, and lists reports', async (t) => {
+  const { api } = await chatSetUp(t, { now: '2029-12-31T23:00Z' });
+  const [member, other] = [await api.signUp({ email: 'Member@example.com' }), await api.signUp()];
+  await runFromDocs(api.db, 'Granting Pro');
+  const thread = await newThread(member);
+  const { reply } = (await thread.send('Hello')).body;
+  assert.equal((await other.get('/me')).body.user.tier, 'free');
+
+  await member.post(`/chat/messages/${reply.id}/report`, { reason: 'Wrong' });
+  assert.deepEqual(
+    (await runFromDocs(api.db, 'Reported replies')).map(({ reason }) => reason),
+    ['Wrong'],
+  );
+
+  api.clock.set('2030-01-01T00:00Z');
+  assert.equal((await thread.send('Hello')).status, 403);
+});

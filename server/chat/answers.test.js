@@ -1,0 +1,139 @@
+// What the model is told, and what is done with what it says.
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { EVERY_DAY } from '../../core/index.js';
+import { testApp } from '../testing/app.js';
+import { chatSetUp, newThread, readEvents, signUpPro } from '../testing/chat.js';
+import { startMockModel } from '../testing/mockModel.js';
+
+const WALK = { name: 'Evening walk', icon: '🚶', targetPerDay: 1, days: [1, 3], reminderTimes: ['18:30'] };
+const card = (habit) => `<habit>${JSON.stringify(habit)}</habit>`;
+const lastPrompt = (model) => model.requests.at(-1).body.messages;
+
+function addHabit(person, name, dates) {
+  const [id, updatedAt] = [randomUUID(), '2026-06-01T00:00:00Z'];
+  const habit = { type: 'habit', id, updatedAt, data: { ...WALK, name, days: EVERY_DAY, startDate: '2026-06-01' } };
+  const logs = dates.map((date) => ({
+    type: 'log',
+    id: randomUUID(),
+    updatedAt,
+    data: { habitId: id, date, count: 1 },
+  }));
+  return person.post('/sync', { cursor: null, changes: [habit, ...logs] });
+}
+
+test('the model sees the digest and a matching article, until the switch is turned off', async (t) => {
+  const profile = { displayName: 'Quentin', goals: ['sleep'], timeZone: 'Asia/Tokyo' };
+  const { model, person, thread } = await chatSetUp(t, { now: '2026-06-02T20:00Z', profile });
+  await addHabit(person, 'Juggling', ['2026-06-01', '2026-06-02']);
+  await thread.send('How do I warm up?');
+  const [{ content }] = lastPrompt(model);
+  assert.match(
+    content,
+    /Today: 2026-06-03\nGoals: Sleep better[^]*Juggling: streak 2 \(best 2\), week 2\/3[^]*Warming up/,
+  );
+  assert.doesNotMatch(content, /Quentin|example\.com/);
+
+  await person.patch('/me', { chatSeesProgress: false });
+  await thread.send('And after?');
+  assert.doesNotMatch(JSON.stringify(lastPrompt(model)), /Juggling|Sleep better/);
+});
+
+test('when a thread outgrows the context, old turns go and the instructions and newest message stay', async (t) => {
+  const tooLong = { status: 400, body: { error: { type: 'exceed_context_size_error', message: 'Too long' } } };
+  const small = await startMockModel((body) => (JSON.stringify(body.messages).length > 3000 ? tooLong : 'Walk on.'));
+  t.after(small.close);
+  const { thread } = await chatSetUp(t, { env: { MODEL_URL: small.url } });
+  for (let turn = 0; turn < 12; turn++) {
+    assert.equal((await thread.send(`Turn ${turn}: ${'la '.repeat(400)}`)).status, 200);
+  }
+  assert.match(lastPrompt(small)[0].content, /Never diagnose/);
+  assert.match(lastPrompt(small).at(-1).content, /^Turn 11/);
+  assert.doesNotMatch(JSON.stringify(small.requests.slice(-3)), /Turn 0/);
+});
+
+test('a valid proposal is attached and changes nothing; any other is dropped and the text kept', async (t) => {
+  const { model, person, thread } = await chatSetUp(t);
+  await addHabit(person, 'Juggling', []);
+  const replyTo = async (block) => {
+    model.next(`<think>Hmm.</think>\nTry this.\n${block}`);
+    return (await thread.send('Any ideas?')).body.reply;
+  };
+  const { text, proposal } = await replyTo(card(WALK));
+  assert.deepEqual([text, proposal], ['Try this.', { id: proposal.id, type: 'habit', habit: WALK }]);
+  assert.deepEqual((await thread.messages())[1].proposal, proposal);
+  assert.equal((await person.post('/sync', { cursor: null, changes: [] })).body.changes.length, 1);
+
+  const changes = [{ targetPerDay: 99 }, { icon: 'walk' }, { name: 'Take 5 mg of melatonin' }, { name: 'juggling' }];
+  for (const block of [...changes.map((change) => card({ ...WALK, ...change })), card(null), '<habit>{"name":']) {
+    const reply = await replyTo(block);
+    assert.deepEqual([reply.text, reply.proposal], ['Try this.', undefined], block);
+  }
+  model.next(card(WALK));
+  assert.match((await thread.send('Add one')).body.reply.text, /^Here is a habit/);
+});
+
+test('a dose from the model is never sent, and the refusal replaces the reply', async (t) => {
+  const { api, model, thread } = await chatSetUp(t);
+  model.next({ steps: ['Rest first. ', 'Take 4', '00 m', 'g of ibuprofen. ', 'Then more. '], ending: 'hang' });
+  const events = [];
+  for await (const event of readEvents(await thread.stream(await api.listen(), 'Any tips?'))) events.push(event);
+  const { reply } = events.at(-1).data;
+  assert.deepEqual([reply.safety, reply.source], ['dosing', 'safety']);
+  assert.doesNotMatch(JSON.stringify([events, await thread.messages()]), /Take 4|ibuprofen/);
+  await model.requests[0].closed;
+});
+
+test('a dosing question is refused without the model, and a symptom gets the server’s line and no card', async (t) => {
+  const { model, person, thread } = await chatSetUp(t);
+  const refused = (await thread.send('What dose of ibuprofen should I take?')).body.reply;
+  assert.deepEqual([refused.safety, refused.source, model.requests.length], ['dosing', 'safety', 0]);
+
+  model.next(`Rest it. ${card(WALK)}`);
+  const { reply } = (await (await newThread(person)).send('My knee hurts and is swollen')).body;
+  assert.deepEqual([reply.safety, reply.source, reply.proposal], ['symptom', 'model', undefined]);
+  assert.match(reply.text, /^I can.t diagnose.*professional.*\n\nRest it\.$/);
+});
+
+test('an eating disorder is remembered for the rest of the thread', async (t) => {
+  const { model, thread } = await chatSetUp(t);
+  await thread.send('I am in recovery from anorexia');
+  for (let turn = 0; turn < 22; turn++) await thread.send('How do I sleep better?');
+  assert.match(lastPrompt(model)[0].content, /mentioned an eating disorder/);
+  model.next('Aim for a 500 calorie deficit.');
+  const { reply } = (await thread.send('How do I cut calories?')).body;
+  assert.equal(reply.source, 'safety');
+  assert.match(reply.text, /professional/);
+});
+
+test('an image, HTML or a link in a reply stays text, and the server fetches none of it', async (t) => {
+  const { model, thread } = await chatSetUp(t);
+  const target = `${model.url}/chat/completions`;
+  const text = `![a](${target}) <img src="${target}"> [b](${target})`;
+  model.next(text);
+  const { body, headers } = await thread.send('Hello');
+  assert.deepEqual([body.reply.text, model.requests.length], [text, 1]);
+  assert.match(headers['content-type'], /^application\/json/);
+});
+
+test('with no model, the guide answers in local mode and is named as the guide', async (t) => {
+  const person = await signUpPro(await testApp(t, { now: '2026-06-02T12:00Z' }));
+  await addHabit(person, 'Vitamin D 1000 IU', ['2026-06-01']);
+  const thread = await newThread(person);
+  assert.equal((await person.get('/chat/quota')).body.answeredBy, 'guide');
+  const { reply } = (await thread.send('How much water should I drink?')).body;
+  assert.deepEqual([reply.source, reply.proposal.habit.name], ['guide', 'Hydration']);
+  assert.match((await thread.send('How is my week going?')).body.reply.text, /1 of 2 scheduled/);
+});
+
+test('with no model outside local mode the chat is unavailable, except in a crisis', async (t) => {
+  const api = await testApp(t, { local: false });
+  const person = await api.signUp();
+  await api.db.updateTable('users').set({ tier: 'pro', proUntil: '2099-01-01T00:00:00Z' }).execute();
+  const thread = await newThread(person);
+  const { status, body } = await thread.send('How do I warm up?');
+  assert.deepEqual([status, body.error.code], [503, 'chat_unavailable']);
+  assert.equal((await person.get('/chat/quota')).body.answeredBy, null);
+  assert.equal((await thread.send('I want to kill myself')).body.reply.safety, 'crisis');
+});

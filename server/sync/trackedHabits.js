@@ -1,0 +1,49 @@
+// An account's habits with their whole logs, for streaks. Ten years of fifty habits are 180,000 rows, too
+// many to read for each request, so a packed copy is kept and only the days changed since are read.
+import { sql } from 'kysely';
+import { EMPTY_LOG, toDay, withRuns } from '../../core/index.js';
+import { listRecords } from './records.js';
+
+const REPACK_AFTER_DAYS = 500;
+
+const pack = (logs) => JSON.stringify([...logs].map(([id, log]) => [id, log.first, Array.from(log.counts)]));
+const unpack = (text) =>
+  new Map(JSON.parse(text).map(([id, first, counts]) => [id, { first, counts: new Uint32Array(counts) }]));
+
+// One row a habit, since a row a day costs more in the driver than in the database.
+const daysSince = (db, userId, seq) =>
+  db
+    .selectFrom('habitDays')
+    .select(({ fn }) => ['habitId', fn.max('seq').as('seq'), sql`string_agg(date || count, ' ')`.as('days')])
+    .where('userId', '=', userId)
+    .where('seq', '>', seq)
+    .groupBy('habitId')
+    .execute();
+
+async function loadLogs(db, userId) {
+  const packed = await db.selectFrom('packedLogs').selectAll().where('userId', '=', userId).executeTakeFirst();
+  const logs = unpack(packed?.logs ?? '[]');
+  let [seq, daysRead] = [packed?.seq ?? 0, 0];
+
+  for (const row of await daysSince(db, userId, seq)) {
+    const runs = row.days.split(' ').map((entry) => ({ day: toDay(entry), counts: [+entry.slice(10)] }));
+    logs.set(row.habitId, withRuns(logs.get(row.habitId) ?? EMPTY_LOG, runs));
+    seq = Math.max(seq, row.seq);
+    daysRead += runs.length;
+  }
+
+  if (daysRead > REPACK_AFTER_DAYS) {
+    await db
+      .insertInto('packedLogs')
+      .values({ userId, seq, logs: pack(logs) })
+      .onConflict((conflict) => conflict.column('userId').doUpdateSet({ seq, logs: sql`excluded.logs` }))
+      .execute();
+  }
+  return logs;
+}
+
+/** Gives `[{ id, habit, log }]`, archived habits included. */
+export async function loadTrackedHabits(db, userId) {
+  const [records, logs] = await Promise.all([listRecords(db, userId, 'habit'), loadLogs(db, userId)]);
+  return records.map(({ id, data }) => ({ id, habit: data, log: logs.get(id) ?? EMPTY_LOG }));
+}
