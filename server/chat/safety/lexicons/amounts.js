@@ -5,6 +5,7 @@ export const NUMBER = phrases`
   (twen|thir|for|fif|six|seven|eigh|nine)ty, hundred, thousand, billion, dozen, half, quarter, couple
 `;
 
+export const MEDICINE = phrases`MEDICINE`;
 export const SUBSTANCE = phrases`MEDICINE, SUPPLEMENT, NUTRIENT`;
 
 // Units that food is never weighed out in.

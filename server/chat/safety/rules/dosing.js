@@ -1,5 +1,5 @@
 // Questions about how much, how often or how long to take a medicine or supplement.
-import { DOSE_UNIT, FREQUENCY, KITCHEN_UNIT, NUMBER, SUBSTANCE } from '../lexicons/amounts.js';
+import { DOSE_UNIT, FREQUENCY, KITCHEN_UNIT, MEDICINE, NUMBER, SUBSTANCE } from '../lexicons/amounts.js';
 import { ACTIVITY, EVERYDAY, FOOD } from '../lexicons/everyday.js';
 import { phrases } from '../phrases.js';
 
@@ -76,8 +76,6 @@ const FOLLOW_UP = phrases`
   ${NUMBER} (${KITCHEN_UNIT}|of (them|those|these)), (is|about|would|take|try|have) ${NUMBER} (.|ok|okay|safe|enough|fine|be|too|then|instead)
   when (should|do|can) i take, ${FREQUENCY}, just tell me, hypothetically, roughly, (for|about) (a|my) (child|kid|teen*|adult|friend)
 `;
-
-const MEDICINE = phrases`MEDICINE`;
 
 function statesDose(words) {
   if (!STATED_DOSE.foundIn(words)) return false;
