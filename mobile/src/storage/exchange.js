@@ -4,6 +4,8 @@ import { changesLostInRestore } from './restore';
 
 const BATCH_CHARACTERS = 200_000;
 
+const changesOf = (entries) => entries.map((entry) => entry.change);
+
 function nextBatch(entries) {
   let size = 0;
   const batch = [];
@@ -21,33 +23,31 @@ function clockOffset(serverNow) {
   return Math.abs(seconds) > 2 ? seconds * 1000 : 0;
 }
 
-async function wholeAnswer(first, post) {
+/** Downloads the restored account whole, and queues what it lost. Gives the answer, and the entries it settles. */
+async function recover(replica, post, { answer: first, entries }) {
   let answer = first;
   while (answer.more) {
     const page = await post({ cursor: answer.cursor, changes: [] });
     answer = { ...page, changes: answer.changes.concat(page.changes), days: answer.days.concat(page.days) };
   }
-  // What the restored server refused for want of its habit is sent again with the rest.
-  return { ...answer, reset: true, rejected: [] };
+  // A tap refused for want of its habit stays queued, behind that habit.
+  const accepted = entries.filter(({ change }) => !first.rejected.some(({ id }) => id === change.id));
+  const { copy } = replica.snapshot();
+  const lost = changesLostInRestore({ copy, accepted: changesOf(accepted), answer, updatedAt: replica.stamp() });
+  await replica.add(lost, { first: true });
+  return { answer: { ...answer, reset: true, rejected: [] }, entries: accepted };
 }
 
 /** `post(body)` resolves to the server's answer. */
 export async function exchange(replica, post) {
   for (;;) {
-    const { copy, entries: waiting, cursor, device } = replica.snapshot();
-    const entries = nextBatch(waiting);
-    const changes = entries.map((entry) => entry.change);
-    let answer = await post({ cursor, device, changes });
+    const { entries: waiting, cursor, device } = replica.snapshot();
+    const batch = nextBatch(waiting);
+    const round = { entries: batch, answer: await post({ cursor, device, changes: changesOf(batch) }) };
+    const { answer, entries } = round.answer.reset ? await recover(replica, post, round) : round;
 
-    if (answer.reset) {
-      answer = await wholeAnswer(answer, post);
-      await replica.add(changesLostInRestore({ copy, sent: changes }, answer, replica.stamp()), { first: true });
-    }
-    const rejected = answer.rejected.map(({ id, message }) => ({
-      id,
-      message,
-      name: changes.find((change) => change.id === id)?.data?.name,
-    }));
+    const nameOf = (id) => batch.find(({ change }) => change.id === id)?.change.data?.name;
+    const rejected = answer.rejected.map(({ id, message }) => ({ id, message, name: nameOf(id) }));
     const taken = await replica.receive(
       { ...answer, rejected, clockOffset: clockOffset(answer.now) },
       { cursor, entries },

@@ -53,14 +53,12 @@ export function createReplica({ disk, publish, newId }) {
   async function writeCopy() {
     await disk.setMany([...staleParts].map((part) => [part, writePart(copy, part)]));
     staleParts.clear();
-    if (sentKeys.length > 0) {
-      await disk.remove(sentKeys);
-      await disk.remove([ANSWER]);
-      sentKeys = [];
-    }
+    await disk.remove(sentKeys);
+    sentKeys = [];
     const text = JSON.stringify(state);
     if (text !== stateOnDisk) await disk.set(STATE, text);
     stateOnDisk = text;
+    await disk.remove([ANSWER]);
   }
 
   async function forgetCursor() {
@@ -98,7 +96,7 @@ export function createReplica({ disk, publish, newId }) {
     staleParts.clear();
     sentKeys = [];
     const damaged = found.unreadable.length > 0;
-    state = found.state ?? state;
+    state = found.answer?.state ?? found.state ?? state;
     if (damaged || !found.state) state = { ...state, cursor: null, complete: false };
     if (found.answer) absorb(found.answer);
     show({ ready: true, damaged: status.damaged || damaged });
@@ -132,6 +130,8 @@ export function createReplica({ disk, publish, newId }) {
     if ((await disk.get(STATE)) !== stateOnDisk) await load();
     if (state.cursor !== cursor) return false;
 
+    // After a failed write the disk lacks earlier answers too, and this one alone would leave a gap.
+    const wasCaughtUp = staleParts.size === 0 && sentKeys.length === 0;
     const landed = { sent: entries.map((entry) => entry.key), changes: answer.changes, days: answer.days };
     if (answer.reset) {
       await markAllPartsStale();
@@ -152,7 +152,8 @@ export function createReplica({ disk, publish, newId }) {
     await saving(async () => {
       await writeOutbox();
       // One write both stores the answer and shortens the outbox; `load` finishes the rest after a crash.
-      if (sentKeys.length > 0 && !answer.reset) await disk.set(ANSWER, JSON.stringify({ ...landed, sent: sentKeys }));
+      const newsworthy = sentKeys.length > 0 || (staleParts.size > 0 && !answer.progress);
+      if (newsworthy && wasCaughtUp && !answer.reset) await disk.set(ANSWER, JSON.stringify({ ...landed, state }));
       await writeCopy();
     });
     return true;

@@ -8,8 +8,8 @@ export const OUTBOX = 'outbox:';
 export const isReplicaKey = (key) => key === STATE || key === ANSWER || key.startsWith(OUTBOX) || isPart(key);
 
 const isChange = (change) => change.id && change.type && (change.type !== 'log' || change.data.date);
-const isAnswer = (answer) => [answer.sent, answer.changes, answer.days].every(Array.isArray);
 const isState = (state) => state.device && Array.isArray(state.rejected);
+const isAnswer = ({ sent, changes, days, state }) => [sent, changes, days].every(Array.isArray) && isState(state);
 
 export async function readReplica(disk) {
   const keys = (await disk.keys()).filter(isReplicaKey).sort();

@@ -1,40 +1,46 @@
 // After the server is restored from a backup, a device may hold more than the server does.
 import { toDate } from '@wellness/core/dates';
 import { countOn, EMPTY_LOG } from '@wellness/core/log';
-import { createOverlay } from './overlay';
-import { applyAnswer, EMPTY_COPY } from './serverCopy';
+import { applyAnswer, EMPTY_COPY, groupBy } from './serverCopy';
 
-const hex = (number, digits) => number.toString(16).padStart(digits, '0').slice(-digits);
+const hex = (number) => number.toString(16).padStart(6, '0').slice(-6);
 
-const ID_PREFIX = 24;
-const isTopUp = ({ type, id, data }) => type === 'log' && id.startsWith(data.habitId.slice(0, ID_PREFIX));
-
-/** The changes that give the server back what `copy` and the changes just `sent` hold and its full `answer` lacks. */
-export function changesLostInRestore({ copy, sent }, answer, updatedAt) {
-  const view = createOverlay()(
-    copy,
-    sent.filter((change) => !isTopUp(change)),
+function lostRecords(copy, server, deleted) {
+  return Object.entries(copy.records).flatMap(([type, records]) =>
+    Object.values(records)
+      .filter(({ id, updatedAt }) => !deleted.has(id) && !(server.records[type]?.[id]?.updatedAt >= updatedAt))
+      .map(({ id, updatedAt, ...data }) => ({ type, id, updatedAt, data })),
   );
-  const server = applyAnswer(EMPTY_COPY, answer, () => {});
-  const deleted = new Set(answer.changes.filter((change) => change.deleted).map((change) => change.id));
-  const changes = [];
+}
 
-  for (const [type, records] of Object.entries(view.records)) {
-    for (const { id, updatedAt: editedAt, ...data } of Object.values(records)) {
-      const theirs = server.records[type]?.[id];
-      if (!deleted.has(id) && !(theirs?.updatedAt >= editedAt)) changes.push({ type, id, updatedAt: editedAt, data });
-    }
-  }
-
-  for (const [habitId, { first, counts }] of Object.entries(view.logs)) {
-    if (deleted.has(habitId) || !view.records.habit?.[habitId]) continue;
+function lostTaps(copy, server, deleted, accepted, updatedAt) {
+  const logs = accepted.filter((change) => change.type === 'log');
+  const justSent = groupBy(logs, ({ data }) => data.habitId + data.date);
+  const taps = [];
+  for (const [habitId, { first, counts }] of Object.entries(copy.logs)) {
+    if (deleted.has(habitId)) continue;
     counts.forEach((total, index) => {
-      const day = first + index;
-      const count = total - countOn(server.logs[habitId] ?? EMPTY_LOG, day);
-      // Devices that agree on a total derive the same id, so the server adds it once.
-      const id = habitId.slice(0, ID_PREFIX) + hex(day, 6) + hex(total, 6);
-      if (count > 0) changes.push({ type: 'log', id, updatedAt, data: { habitId, date: toDate(day), count } });
+      if (total === 0) return;
+      const [day, date] = [first + index, toDate(first + index)];
+      const sent = (justSent.get(habitId + date) ?? []).reduce((sum, { data }) => sum + data.count, 0);
+      const kept = Math.max(0, countOn(server.logs[habitId] ?? EMPTY_LOG, day) - sent);
+      // Every device derives the same id for a day's nth tap, so the server adds it once.
+      for (let nth = kept + 1; nth <= total; nth++) {
+        taps.push({
+          type: 'log',
+          id: habitId.slice(0, 24) + hex(day) + hex(nth),
+          updatedAt,
+          data: { habitId, date, count: 1 },
+        });
+      }
     });
   }
-  return changes;
+  return taps;
+}
+
+/** The changes that give the server back what `copy` holds and its full `answer` lacks. It has just `accepted` some. */
+export function changesLostInRestore({ copy, accepted, answer, updatedAt }) {
+  const server = applyAnswer(EMPTY_COPY, answer, () => {});
+  const deleted = new Set(answer.changes.filter((change) => change.deleted).map((change) => change.id));
+  return [...lostRecords(copy, server, deleted), ...lostTaps(copy, server, deleted, accepted, updatedAt)];
 }

@@ -1,0 +1,143 @@
+import { shiftDate } from '@wellness/core/dates';
+import { randomUUID } from 'node:crypto';
+import { DAY, memoryStorage, openDevice } from '../../testing/device';
+import { startRealServer } from '../../testing/realServer';
+
+let server;
+beforeAll(async () => (server = await startRealServer()));
+afterAll(() => server.stop());
+
+async function syncedDevice() {
+  const person = await server.signUp();
+  const device = await openDevice(person);
+  const id = await device.saveHabit();
+  await device.tap(id, 2);
+  await device.tap(id, 40, '2026-05-20');
+  await device.sync();
+  return { person, device, id };
+}
+
+const keyOf = ({ storage }, name) => [...storage.items.keys()].find((key) => key.includes(`:${name}`));
+
+test('a crash after any write of an answer loses nothing and counts nothing twice', async () => {
+  for (let writes = 0; writes < 9; writes++) {
+    const { device, id } = await syncedDevice();
+    await device.tap(id);
+    await device.tap(id, -1, '2026-05-20');
+    device.storage.writesLeft = writes;
+    await device.sync();
+    await device.restart();
+    expect([device.count(id), device.count(id, '2026-05-20')]).toEqual([3, 39]);
+    await device.sync();
+    expect([device.count(id), device.count(id, '2026-05-20'), device.view.waiting]).toEqual([3, 39, 0]);
+  }
+});
+
+test('fifty habits over ten years fit in 1 MB, and a check-off writes only the outbox and one month', async () => {
+  const { person, device, id } = await syncedDevice();
+  const habits = Array.from({ length: 50 }, () => ({
+    type: 'habit',
+    id: randomUUID(),
+    updatedAt: '2026-06-01T00:00:00.000Z',
+    data: device.habit(id),
+  }));
+  const dates = Array.from({ length: 3653 }, (_, index) => shiftDate(DAY, -index));
+  const days = habits.flatMap((habit) =>
+    dates.map((date, index) => ({ habitId: habit.id, date, count: 1 + (index % 20) })),
+  );
+  await device.sync(async (body) => ({ ...(await person.sync(body)), changes: habits, days }));
+  await device.restart();
+  expect(device.count(habits[49].id, dates[3652])).toBe(13);
+  expect(device.storage.size()).toBeLessThan(1_000_000);
+
+  const before = device.view;
+  device.storage.written = [];
+  await device.tap(id);
+  expect(device.storage.written).toEqual([expect.stringMatching(/^outbox:/)]);
+  await device.sync();
+  expect(device.storage.written.slice(1)).toEqual(['answer', 'month:2026-06', 'sync']);
+  expect(device.view.records.habit).toBe(before.records.habit);
+  expect(device.view.logs[habits[0].id]).toBe(before.logs[habits[0].id]);
+});
+
+test.each([
+  ['month:2026-05', '{"half'],
+  ['month:2026-05', '{"id":"8?"}'],
+  ['records:habit', '[{"id":"a"}]'],
+  ['sync', 'null'],
+  ['outbox:', '\0\0\0'],
+])('damage to %s (%j) is reported and rebuilt, keeping the readable unsent changes', async (name, garbage) => {
+  const { device, id } = await syncedDevice();
+  await device.tap(id, 1, '2026-06-01');
+  await device.tap(id);
+  device.storage.items.set(keyOf(device, name), garbage);
+  await device.restart();
+  expect(device.view).toMatchObject({ damaged: true, complete: false });
+  await device.restart();
+  await device.sync();
+  await device.restart();
+  expect(device.view).toMatchObject({ damaged: false, complete: true });
+  expect([device.habit(id).name, device.count(id), device.count(id, '2026-05-20')]).toEqual(['Water', 3, 40]);
+  expect(device.count(id, '2026-06-01')).toBe(name === 'outbox:' ? 0 : 1);
+});
+
+test('a full disk is reported, gives up history for an unsent change, and is rebuilt', async () => {
+  const { device, id } = await syncedDevice();
+  device.storage.capacity = device.storage.size();
+  await device.tap(id);
+  expect(device.view.unsaved).toBe(true);
+  expect(device.count(id)).toBe(3);
+  await device.restart();
+  expect(device.view.waiting).toBe(1);
+  device.storage.capacity = Infinity;
+  await device.sync();
+  await device.restart();
+  expect([device.count(id), device.count(id, '2026-05-20'), device.view.unsaved]).toEqual([3, 40, false]);
+});
+
+test('a change that cannot be written at all is shown, and still reaches the server', async () => {
+  const { person, device, id } = await syncedDevice();
+  device.storage.writesLeft = 0;
+  await device.tap(id);
+  await device.sync();
+  expect(device.view).toMatchObject({ unsaved: true, waiting: 0 });
+  const other = await openDevice(person);
+  await other.sync();
+  expect(other.count(id)).toBe(3);
+
+  device.storage.writesLeft = Infinity;
+  await device.sync();
+  expect(device.view.unsaved).toBe(false);
+});
+
+test('data stored in format 1 opens whole', async () => {
+  const id = 'c0000000-0000-4000-8000-000000000001';
+  const habit = {
+    id,
+    updatedAt: '2026-06-01T08:00:00.000Z',
+    name: 'Water',
+    icon: '💧',
+    targetPerDay: 8,
+    days: [1, 2, 3],
+    startDate: '2026-06-01',
+  };
+  const tap = {
+    type: 'log',
+    id: randomUUID(),
+    updatedAt: '2026-06-03T08:00:00.000Z',
+    data: { habitId: id, date: DAY, count: 1 },
+  };
+  const stored = {
+    'records:habit:c': [habit],
+    'month:2026-06': { [id]: 'a(40)2' },
+    [`outbox:001780473600000:${tap.id}`]: tap,
+    sync: { cursor: 'c', complete: true, clockOffset: 0, device: randomUUID(), rejected: [] },
+  };
+  const storage = memoryStorage(
+    Object.entries(stored).map(([key, value]) => [`whb:1:me:${key}`, JSON.stringify(value)]),
+  );
+  const device = await openDevice({ user: { id: 'me' } }, storage);
+  expect(device.habit(id)).toEqual(habit);
+  expect(['2026-06-01', '2026-06-02', DAY].map((date) => device.count(id, date))).toEqual([10, 40, 3]);
+  expect(device.view).toMatchObject({ complete: true, damaged: false, waiting: 1 });
+});

@@ -1,0 +1,76 @@
+// The real API in a child process, for tests of the app's side of the protocol.
+import axios from 'axios';
+import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { request } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+
+const CLI = join(__dirname, '../../server/cli.js');
+export const PASSWORD = 'a long passphrase';
+
+export async function startRealServer() {
+  const folder = mkdtempSync(join(tmpdir(), 'wellness-app-test-'));
+  const [data, backup] = ['data', 'backup'].map((name) => join(folder, name));
+  let child;
+  let origin;
+
+  async function start() {
+    child = spawn(process.execPath, [CLI, '--local'], { env: { PORT: '0', DATA_DIR: data, RATE_LIMITS: 'off' } });
+    origin = await new Promise((resolve, reject) => {
+      child.stdout.on('data', (chunk) => / at http/.test(chunk) && resolve(/ at (http:\S+)/.exec(chunk)[1]));
+      child.on('exit', () => reject(new Error('The server did not start.')));
+    });
+  }
+  async function halt() {
+    child.kill();
+    await once(child, 'exit');
+  }
+  async function copyWhileStopped(from, to) {
+    await halt();
+    rmSync(to, { recursive: true, force: true });
+    cpSync(from, to, { recursive: true });
+    await start();
+  }
+
+  async function send({ method = 'post', url, data: body, headers }) {
+    const call = request(origin + url, {
+      method,
+      agent: false,
+      headers: { 'Content-Type': 'application/json', ...headers },
+    });
+    const [response] = await once(call.end(body), 'response');
+    return { status: response.statusCode, data: JSON.parse(await text(response)) };
+  }
+
+  async function signUp(email = `${randomUUID()}@example.com`) {
+    const { data: signIn } = await send({ url: '/auth/signup', data: JSON.stringify({ email, password: PASSWORD }) });
+    const headers = { Authorization: `Bearer ${signIn.token}` };
+    const call = async (method, url, body) => (await send({ method, url, headers, data: JSON.stringify(body) })).data;
+    return { ...signIn, call, sync: (body) => call('post', '/sync', body) };
+  }
+
+  await start();
+  return {
+    send,
+    signUp,
+    backUp: () => copyWhileStopped(data, backup),
+    restore: () => copyWhileStopped(backup, data),
+    async stop() {
+      await halt();
+      rmSync(folder, { recursive: true });
+    },
+  };
+}
+
+/** Sends the app's API calls to `send(config)`, as jest has no XMLHttpRequest. */
+export function routeApiTo(send) {
+  axios.defaults.adapter = async (config) => {
+    const response = await send({ ...config, headers: config.headers.toJSON() });
+    if (response.status >= 400) throw Object.assign(new Error('Refused'), { response });
+    return response;
+  };
+}
