@@ -1,26 +1,18 @@
 // What the model is told, and what is done with what it says.
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { EVERY_DAY } from '../../core/index.js';
 import { testApp } from '../testing/app.js';
 import { chatSetUp, newThread, readEvents, signUpPro } from '../testing/chat.js';
 import { startMockModel } from '../testing/mockModel.js';
+import { Device, habitChange, logChange } from '../testing/sync.js';
 
 const WALK = { name: 'Evening walk', icon: '🚶', targetPerDay: 1, days: [1, 3], reminderTimes: ['18:30'] };
 const card = (habit) => `<habit>${JSON.stringify(habit)}</habit>`;
 const lastPrompt = (model) => model.requests.at(-1).body.messages;
 
 function addHabit(person, name, dates) {
-  const [id, updatedAt] = [randomUUID(), '2026-06-01T00:00:00Z'];
-  const habit = { type: 'habit', id, updatedAt, data: { ...WALK, name, days: EVERY_DAY, startDate: '2026-06-01' } };
-  const logs = dates.map((date) => ({
-    type: 'log',
-    id: randomUUID(),
-    updatedAt,
-    data: { habitId: id, date, count: 1 },
-  }));
-  return person.post('/sync', { cursor: null, changes: [habit, ...logs] });
+  const habit = habitChange({ name });
+  return new Device(person).push(habit, ...dates.map((date) => logChange(habit.id, date)));
 }
 
 test('the model sees the digest and a matching article, until the switch is turned off', async (t) => {

@@ -6,6 +6,7 @@ import rateLimit from '@fastify/rate-limit';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { tooManyAttempts } from '../platform/limiter.js';
 import { MINUTE_MS } from '../platform/time.js';
+import { endIdleConnectionsOnClose } from './closing.js';
 import { answerError, notFound } from './errors.js';
 
 const REQUESTS_PER_MINUTE = 1200;
@@ -40,6 +41,7 @@ export async function setUpHttp(app) {
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(notFound(), request, reply));
   acceptEmptyJson(app);
+  endIdleConnectionsOnClose(app);
   await app.register(helmet, securityHeaders(app.config.local));
   // Any origin may call: a request carries its own token and there are no cookies.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
