@@ -5,7 +5,7 @@ import { primary, required } from '../database/columns.js';
 
 const isKnownType = sql`type in (${sql.join(SESSION_TYPES.map(({ id }) => sql.lit(id)))})`;
 
-const isAudioAddress = sql`(substr(audio_url, 1, 7) = '/audio/' or substr(audio_url, 1, 8) = 'https://')
+const isAudioAddress = sql`(substr(audio_url, 1, 7) = '/media/' or substr(audio_url, 1, 8) = 'https://')
   and length(audio_url) between 9 and 2000 and audio_url not like '% %'`;
 
 export async function up(db) {
@@ -16,7 +16,7 @@ export async function up(db) {
     .addColumn('description', 'text')
     .addColumn('type', 'text', required)
     .addColumn('lengthSec', 'integer', required)
-    // /audio/<file> is a file that ships with the server, or one in DATA_DIR/audio.
+    // /media/<path> is a file in DATA_DIR/media, or one that ships with the server.
     .addColumn('audioUrl', 'text', required)
     // The breathing guide's pattern, in seconds. It starts with the audio.
     .addColumn('inhale', 'integer')
@@ -30,7 +30,7 @@ export async function up(db) {
       'length_sec_is_60_to_1200',
       isWholeBetween('lengthSec', SESSION_SECONDS.min, SESSION_SECONDS.max),
     )
-    .addCheckConstraint('audio_url_is_an_audio_path_or_https_without_spaces', isAudioAddress)
+    .addCheckConstraint('audio_url_is_a_media_path_or_https_without_spaces', isAudioAddress)
     .addCheckConstraint('inhale_is_1_to_20', isWholeBetween('inhale', 1, 20))
     .addCheckConstraint('hold_is_0_to_20', isWholeBetween('hold', 0, 20))
     .addCheckConstraint('exhale_is_1_to_20', isWholeBetween('exhale', 1, 20))
