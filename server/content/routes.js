@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dateField, intField, localDate, shiftDate } from '../../core/index.js';
+import { listRoutineTemplates } from '../routines/templates.js';
 
 const querystring = z.object({
   date: dateField.optional(),
@@ -41,7 +42,7 @@ export async function contentRoutes(app) {
 
   app.get('/templates', { config, schema: { summary: 'Habit and routine templates' } }, async () => ({
     habits: await listHabitTemplates(app.db),
-    routines: [],
+    routines: await listRoutineTemplates(app.db),
   }));
 
   app.get(

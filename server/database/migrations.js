@@ -5,6 +5,7 @@ import * as chat from '../chat/migration.js';
 import * as content from '../content/migration.js';
 import * as mindfulness from '../mindfulness/migration.js';
 import * as platform from '../platform/migration.js';
+import * as routines from '../routines/migration.js';
 import * as sync from '../sync/migration.js';
 
 export const migrations = {
@@ -12,6 +13,7 @@ export const migrations = {
   '002-accounts': accounts,
   '003-sync': sync,
   '004-content': content,
+  '020-routines': routines,
   '040-mindfulness': mindfulness,
   '005-chat': chat,
 };

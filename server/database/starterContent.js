@@ -2,9 +2,11 @@
 // function of today's date. Each row loads once, so an editor's changes and deletions stand.
 import { dailyMessages } from '../content/dailyMessages.js';
 import { habitTemplates } from '../content/habitTemplates.js';
+import { routineTemplates } from '../routines/starterTemplates.js';
 
 // prettier-ignore
 export const starterContent = [
   habitTemplates,
+  ...routineTemplates,
   dailyMessages,
 ];

@@ -1,8 +1,10 @@
 // The kinds of record that POST /sync stores, each with the schema of its data. Logs are counted instead.
-import { gameScoreSchema, habitSchema, sessionLogSchema } from '../../core/index.js';
+import { gameScoreSchema, habitSchema, routineSchema, sessionLogSchema, workoutLogSchema } from '../../core/index.js';
 
 export const recordTypes = {
   habit: habitSchema,
+  routine: routineSchema,
+  workoutLog: workoutLogSchema,
   sessionLog: sessionLogSchema,
   gameScore: gameScoreSchema,
 };

@@ -1,0 +1,63 @@
+// Routine templates. The constraints are the routine schema's rules, so any row makes a routine that can be saved.
+import { sql } from 'kysely';
+import { EXERCISE_RANGES, LIMITS, MEAL_SLOTS, ROUTINE_KINDS, ROUTINE_LIMITS } from '../../core/index.js';
+import { hasLength, isWholeBetween } from '../database/checks.js';
+import { primary, required } from '../database/columns.js';
+
+const isOneOf = (column, values) => sql`${sql.ref(column)} in (${sql.join(values.map((value) => sql.lit(value)))})`;
+const isInRange = (column) => isWholeBetween(column, ...EXERCISE_RANGES[column]);
+
+export async function up(db) {
+  await db.schema
+    .createTable('routineTemplates')
+    .addColumn('id', 'text', primary)
+    .addColumn('kind', 'text', required)
+    .addColumn('name', 'text', required)
+    .addColumn('description', 'text', required)
+    .addColumn('position', 'integer', (column) => column.notNull().defaultTo(1000))
+    .addCheckConstraint('id_has_1_to_60_characters', hasLength('id', 60))
+    .addCheckConstraint('kind_is_workout_or_diet', isOneOf('kind', ROUTINE_KINDS))
+    .addCheckConstraint('name_has_1_to_60_characters', hasLength('name', LIMITS.name))
+    .addCheckConstraint('description_has_1_to_200_characters', hasLength('description', 200))
+    .execute();
+
+  // Positions are unique and bounded, which also bounds how many parts a template has.
+  const partTable = (name, most) =>
+    db.schema
+      .createTable(name)
+      .addColumn('id', 'text', primary)
+      .addColumn('templateId', 'text', (column) =>
+        column.notNull().references('routineTemplates.id').onDelete('cascade'),
+      )
+      .addColumn('position', 'integer', required)
+      .addUniqueConstraint(`${name}HaveOwnPositions`, ['templateId', 'position'])
+      .addCheckConstraint(`position_is_1_to_${most}`, isWholeBetween('position', 1, most));
+
+  await partTable('templateExercises', ROUTINE_LIMITS.exercises)
+    .addColumn('name', 'text', required)
+    .addColumn('sets', 'integer', required)
+    .addColumn('reps', 'integer')
+    .addColumn('durationSec', 'integer')
+    .addColumn('restSec', 'integer', required)
+    .addCheckConstraint('name_has_1_to_60_characters', hasLength('name', LIMITS.name))
+    .addCheckConstraint('sets_is_1_to_20', isInRange('sets'))
+    .addCheckConstraint('reps_is_1_to_100', isInRange('reps'))
+    .addCheckConstraint('duration_sec_is_5_to_3600', isInRange('durationSec'))
+    .addCheckConstraint('rest_sec_is_0_to_3600', isInRange('restSec'))
+    .addCheckConstraint('has_either_reps_or_duration_sec', sql`(reps is null) <> (duration_sec is null)`)
+    .execute();
+
+  // Semicolons separate the items.
+  await partTable('templateMeals', ROUTINE_LIMITS.meals)
+    .addColumn('slot', 'text', required)
+    .addColumn('items', 'text', required)
+    .addColumn('notes', 'text')
+    .addCheckConstraint('slot_is_breakfast_lunch_dinner_or_snack', isOneOf('slot', MEAL_SLOTS))
+    .addCheckConstraint('items_has_1_to_200_characters', hasLength('items', ROUTINE_LIMITS.item))
+    .addCheckConstraint(
+      'items_lists_at_most_20',
+      sql`length(items) - length(replace(items, ';', '')) < ${sql.lit(ROUTINE_LIMITS.items)}`,
+    )
+    .addCheckConstraint('notes_has_1_to_500_characters', hasLength('notes', ROUTINE_LIMITS.notes))
+    .execute();
+}

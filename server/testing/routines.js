@@ -1,0 +1,35 @@
+// Routines for tests and pictures.
+import assert from 'node:assert/strict';
+import { change, Device } from './sync.js';
+
+export const workout = (fields) => ({
+  kind: 'workout',
+  name: 'Leg day',
+  exercises: [
+    { name: 'Squat', sets: 3, reps: 10, restSec: 60 },
+    { name: 'Wall sit', sets: 2, durationSec: 45, restSec: 30 },
+    { name: 'Calf raise', sets: 3, reps: 15, durationSec: null, restSec: 0 },
+  ],
+  meals: [],
+  ...fields,
+});
+
+export const diet = (fields) => ({
+  kind: 'diet',
+  name: 'Office days',
+  exercises: [],
+  meals: [
+    { slot: 'lunch', items: ['Lentil soup', 'Rye bread'], notes: 'Take the flask.', reminderTime: '12:30' },
+    { slot: 'snack', items: ['An apple'], notes: null },
+  ],
+  ...fields,
+});
+
+/** Syncs a routine and shares it. `options` join the body of POST /shares. */
+export async function shareRoutine(person, data = workout(), options) {
+  const routine = change('routine', data);
+  await new Device(person).push(routine);
+  const { body } = await person.post('/shares', { routineId: routine.id, ...options });
+  assert.ok(body.code, JSON.stringify(body));
+  return { routine, code: body.code };
+}
