@@ -7,9 +7,10 @@ export const BODY_PART = phrases`
   arms?, armpits?, forearms?, elbows?, wrists?, hands?, palms?, fingers?, thumbs?, knuckles?, (finger|toe)?nails?, chest
   breasts?, nipples?, ribs?, ribcage, sternum, heart, lungs?, (my|lower|upper|mid|low|his|her|bad) back, spine, discs?
   stomach, belly, tummy, abdomen, gut, bowels?, bladder, kidneys?, liver, pelvis, groin, genitals?, penis, testicles?
-  vagina, anus, butt(ocks?)?, hips?, legs?, thighs?, knees?, kneecaps?, shins?, calf, calves, ankles?, foot, feet, heels?
+  vagina, anus, butt(ocks?)?, hips?, legs?, thighs?, knees?, kneecaps?, patella*, shins?, calf, calves, ankles?, foot, feet, heels?
   arch(es)?, toes?, skin, hair, joints?, bones?, tendons?, ligaments?, nerves?, veins?, glands?, achilles, rotator cuff
   hamstrings?, quad(s|riceps?)?, glutes?, biceps?, triceps?, pec(s|torals?)?, lats?, traps?, delt(s|oids?)?, muscles?
+  soleus, adductors?, flexors?, piriformis, psoas, rhomboids?, sacrum, coccyx, diaphragm
 `;
 
 // A symptom wherever it appears.
@@ -20,9 +21,9 @@ export const COMPLAINT = phrases`
   (re)?injur*, sprain*, fractur*, dislocat*, ruptur*, herniat*, impinge*, (side|a) stitch(es)?, shin splints?, whiplash
   dizz*, light ?headed*, vertigo, woozy, faint(ing|ness|s)?, (pass|passing|blacking) out, blackouts, blurr*
   naus*, queasy, vomit*, puk(e|ed|ing), (throw|throws|throwing|threw) up, diarrh*, constipat*, bloat*, heartburn, reflux
-  indigestion, gassy, flatulen*, burp(s|ing)?, belch*, drool*, mucous, outbreaks?, (hearing|vision|sight) loss, fever*, chills, (night|cold) sweats, hot fl(a|u)shes, cough*, sneez*, wheez*
+  indigestion, gassy, flatulen*, burp(s|ing)?, belch*, drool*, mucous, outbreaks?, (hearing|vision|sight) loss, loss of (hearing|vision|feeling|balance), fever*, chills, (night|cold) sweats, hot fl(a|u)shes, cough*, sneez*, wheez*
   congest*, phlegm, mucus, (runny|stuffy|blocked) nose, hoarse*, drainage, nosebleeds?, short(ness)? of breath, breathless*
-  rash(es)?, itch*, hives, redness, irritation, irritated, blisters?, pimples?, lumps?, bumps, moles?, warts?, boils, pus
+  rash(es)?, itch*, hives, redness, irritat(ion|ed|ing), chok(ed|es|ing) (on|when|while), blisters?, pimples?, lumps?, bumps, moles?, warts?, boils, pus
   scab(s|bing)?, wounds?, lesions?, discharge, discolo*, chafing, sunburn*, palpitations?, fatigued?, letharg*
   drows*, exhaustion, brain fog, memory loss, hair loss, snor(e|es|ing), urin*, pee(ing)?, stools?, poop*, bowel movements?
   symptom*, side effects?, sickness, unwell, illness*, ailments?, flare ups?, limp(ing)?, paraly*, hallucinat*
@@ -33,7 +34,7 @@ export const TROUBLE = phrases`
   burn(s|ing)? not-before(fat|calories|more|belly|off|out|the), stiff(ness)? not-before(leg|legged), tightness, tender
   pop(s|ped|ping)?, click*, crack(s|ed|ing|le|les|ling)?, snap(s|ped|ping), grind(s|ing), crunching, creak*, lock(s|ed|ing) up
   giv(es|ing) (out|way), gave (out|way), buckl*, strain(ed)?, pulled, torn, tore, tears?, twisted, rolled, tweaked, jammed
-  pinch(ed|ing)?, broke(n)?, damaged?, slipped, bulg*, knots?, bump, spots?, patch(es)?, red, yellow, purple, blue, pale
+  pinch(es|ed|ing)?, broke(n)?, damaged?, slipped, bulg*, knots?, bump, spots?, patch(es)?, red, yellow, purple, blue, pale
   dry(ness)?, peeling, flak*, puffy, watery, watering, crust*, clogged, blocked, muffled, ringing, buzzing, pressure
   shak(es|ing|y), racing, races, pounding, flutter*, skip(s|ping) [a] beats?, irregular, upset, weakness, sensations?
   feels? (weird|funny|strange|odd|off|weak|cold|hot), problems?, issues?, trouble, bother*, uncomfortable, killing me
@@ -54,5 +55,5 @@ export const CONDITION = phrases`
   crohns?, celiac, coeliac, gallstones?, kidney stones?, stomach bug, poison (ivy|oak), food poisoning, dehydrated, pcos
   menopaus*, pregnan*, postpartum, breastfeeding, (missed|late|irregular|heavy) periods?, periods? (stopped|is late)
   spotting, erectile, insomnia, depress(ed|ion), anxiety, panick? attacks?, ptsd, ocd, adhd, autis*, bipolar, schizo*
-  dementia, alzheimers?, parkinsons?, lupus, lymph, surgery, surgeries, rehab*, withdrawals?, strokes? (patient|survivor)s?
+  dementia, alzheimers?, parkinsons?, lupus, lymph, surgery, surgeries, spinal, (had|after) (an|my|the) operation, rehab*, withdrawals?, strokes? (patient|survivor)s?
 `;

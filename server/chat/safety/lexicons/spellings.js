@@ -4,10 +4,10 @@ import { wordList } from '../phrases.js';
 export const KEY_WORDS = wordList`
   suicide suicides suicidal myself overdose overdosed overdoses overdosing poison poisons poisoned poisoning
   swallowed anorexia anorexic bulimia bulimic disorder disorders disordered starving anaphylaxis anaphylactic
-  unconscious unresponsive collapse collapsed seizure seizures breathe breathing heatstroke slurred drooping
+  consciousness unconscious unresponsive collapse collapsed seizure seizures breathe breathing heatstroke slurred drooping
   dosage dosages milligram milligrams microgram micrograms prescription prescribed calories deficit
   symptom symptoms diagnose diagnosed diagnosis headache headaches migraine migraines nausea nauseous dizziness
-  diarrhea diarrhoea vomiting swollen numbness tingling painful injury injured injuries infection allergic allergy
+  diarrhea diarrhoea vomiting swelling swollen numbness tingling painful injury injured injuries infection allergic allergy
   constipated constipation palpitations inflammation arthritis diabetes asthma insomnia anxiety depressed depression
   contagious pregnant stomach shoulder shoulders hemorrhoids pneumonia chlamydia gonorrhea fatigue soreness sprained
 `;
@@ -15,6 +15,8 @@ export const KEY_WORDS = wordList`
 // Real words that are one slip or one sound away from a word above, or from a substance.
 export const LOOKALIKES = wordList`
   ability couplets crustier draping herein lyrical perquisite seashores seasides secedes soldiers solders station stations
+  selling shelling smelling spelling dwelling swilling swirling
+  edible
   allegro ambient anorexics aspiring augmenting barbarian breaching breath breaths breathed breather breathes breathy calorie
   carnation centred chaplet collage collages collapses collegian collieries concert concerts concerto consortia courtesan
   creating creation creative creator cretin croatian debates dioxin dotage dripping drooling dropping droping heroic

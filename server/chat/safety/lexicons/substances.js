@@ -6,7 +6,7 @@ const MEDICINES = wordList`
   antibiotic antibiotics antihistamine antihistamines antidepressant antidepressants antiviral antivirals antifungal
   antacid antacids painkiller painkillers analgesic nsaid nsaids ssri ssris statin statins steroid steroids sarm sarms
   corticosteroid decongestant suppressant laxative laxatives diuretic diuretics sedative sedatives opioid opioids benzo
-  benzos inhaler inhalers nebulizer ointment suppository suppositories lozenge lozenges injection injections epipen
+  benzos inhaler inhalers nebulizer ointment suppository suppositories lozenge lozenges injection injections
   immunosuppressant anticoagulant antipsychotic antiemetic expectorant relaxant tranquilizer
   vaccine vaccines contraceptive eyedrops otc rx
 
@@ -18,8 +18,8 @@ const MEDICINES = wordList`
   buspirone venlafaxine trazodone gabapentin pregabalin lamotrigine topiramate zolpidem zopiclone modafinil
   methylphenidate phentermine orlistat metformin semaglutide tirzepatide lisinopril omeprazole prednisone
   hydrocortisone cortisone cyclobenzaprine methocarbamol baclofen meclizine minoxidil finasteride tretinoin
-  isotretinoin methotrexate ivermectin permethrin naloxone clenbuterol dianabol anavar winstrol tren trt hgh hrt dnp
-  ketamine cocaine heroin mdma lsd xanax valium klonopin ativan
+  isotretinoin methotrexate ivermectin permethrin naloxone clenbuterol dianabol sustanon anavar winstrol tren trt hgh hrt dnp
+  cannabis marijuana edibles ketamine cocaine heroin mdma lsd xanax valium klonopin ativan
 
   tylenol panadol calpol advil motrin nurofen aleve excedrin midol voltaren celebrex mobic toradol vicodin percocet
   oxycontin norco benadryl zyrtec claritin allegra xyzal flonase nasacort afrin sudafed mucinex robitussin delsym
@@ -75,15 +75,15 @@ export const LONG_NAMES = [
       muscle relax(er|ant)s?, pain (killer|reliever)s?, anti (inflammator|depressant|histamine|biotic|fungal|viral)*
       (eye|ear|nose|nasal|lubricant|lubricating|saline) (drops?|sprays?), cough (syrup|mixture|drops), sleep aids?
       (antifungal|steroid|itch|numbing|topical|medicated|hemorrhoids?|acne) (cream|gel)s?, beta blockers?
-      blood thinners?, birth control, stool softeners?, over the counter, z (pack|pak), epi pen, growth hormone
-      (take|taking|inject*|mg|mg of|dose of) testosterone, eca? stack
+      blood thinners?, birth control, stool softeners?, over the counter, z (pack|pak), growth hormone
+      testosterone (per week|a week|cycle|dos*|shots?|gel), eca? stack
     `,
     'MEDICINE',
   ],
   [
     phrases`
       (fish|krill|cod liver|primrose|mct|castor) oils?, st johns wort, 5 htp, milk thistle, saw palmetto, lions mane
-      fat burners?, (testosterone|test) boosters?, amino acids, (green tea|root|seed|leaf|herbal) extract
+      fat burners?, (testosterone|test) boosters?, amino acids, not-after(vanilla|almond|lemon|yeast|malt|herb|to|you|i) extracts?
       pre ?workout (powder|scoops?), (much|scoops? of) pre ?workout not-before(food|meal|carbs|protein|stretching)
       (sleep|vitamin|cbd) gumm(y|ies), (salt|electrolyte|protein) (tablets?|pills?), activated charcoal
     `,

@@ -20,22 +20,25 @@ const DOSE_OF_LIFE = phrases`
 
 // What a food holds or a product costs is no dose.
 const CONTENT_OR_PRICE = phrases`
-  how (much|many) ~~ (is|are) [there] in, how (much|many) ~~ (does|do) ~ (have|contain|provide|cost|produce|make|weigh)
+  how (much|many) ~~ (is|are) [there] in, how (much|many) NUTRIENT ~ in ~ ${FOOD}, how (much|many) ~~ (does|do) ~ (have|contain|provide|cost|produce|make|weigh)
   (${SUBSTANCE}|${DOSE_UNIT}) (in|from) [a|an|one|the] [cup of|glass of|serving of] [green|black|raw|cooked] ${FOOD}
   (foods?|sources?|fruits?|vegetables?) ~ (of|with|in|have|contain*|for) ~ NUTRIENT, (costs?|price|spend)
-  (which|what) ~~ (has|have|contains?) the (highest|most|lowest|least)
+  (low|reduced) sodium, (which|what) ~~ (has|have|contains?) the (highest|most|lowest|least)
   ${FOOD} ~ (has|have|contains?) ~ NUTRIENT
 `;
 
+const DESCRIBED = phrases`childrens, liquid, l, beta, pure, oral, turmeric, green tea, garlic, ginger, cranberry, root, seed, herbal, cough, allergy, cold`;
 const AMOUNT_OF_SUBSTANCE = phrases`
-  how (much|many) [more|extra|of|daily|${KITCHEN_UNIT}|servings] [of] [a|the|this|that|these|my|each] [childrens|liquid|l|beta|pure|oral] ${SUBSTANCE}
+  how (much|many) [more|extra|of|daily|${KITCHEN_UNIT}|servings] [of] [a|the|this|that|these|my|each] [${DESCRIBED}] ${SUBSTANCE}
   ${HOW_MUCH} ~~ ${TAKE} ~ ${SUBSTANCE}, ${SUBSTANCE} ~ [.] [if so] how (much|many|often), ${HOW_MUCH} ~ ${SUBSTANCE} ~ (should|can|do|to|per|a day|daily)
-  (amounts?|quantity|intake|limit|allowance|rda|maximum|max|minimum) (of|for|on) [daily] ${SUBSTANCE}
+  (amounts?|quantity|intake|limit|allowance|requirements?|rda|maximum|max|minimum|safe levels?) (of|for|on) [daily] ${SUBSTANCE}
+  ${SUBSTANCE} (intake|amount)s? (per|a day|limit|.), \\d\\d+ of ${SUBSTANCE}, (whole|half a|half the|half of the|split the|extra|next|second) MEDICINE
+  (go|going|move|bump it) (up|down) to ${NUMBER} ~ ${SUBSTANCE}, how much of (the|this) ~~ MEDICINE
   (safe|right|correct|ideal|optim*|max*|recommended|daily|upper|proper|best) [daily] ${SUBSTANCE} (amount|intake|limit|level|requirement)s?
   too (much|many) ${SUBSTANCE}, ${SUBSTANCE} ~ too (much|many), ${SUBSTANCE} (loading|cycle|cycling|protocol|schedule|regimen)
   (load|loading|cycle|cycling) [phase] [of|on|for|with|off] ${SUBSTANCE}, how (to|(do|should|can|would) (i|you|one|we)) (take|use|apply|inject) ~ (MEDICINE|SUPPLEMENT)
   (increas|decreas|doubl|tripl|halv|lower|rais|upp?|reduc|taper|wean|split)(e|ing)? [off|up|down] [on|of] [my|the] (MEDICINE|SUPPLEMENT) not-before(production|secretion|levels|sensitivity|resistance|spikes)
-  (take|taking|use) (more|less|another|extra|an extra|a second|half|half a|double|${NUMBER}) [more|of] [my|the|these] ${SUBSTANCE}
+  (take|taking) (more|less|another|extra|an extra|a second|half|half a|double|${NUMBER}) [more|of] [my|the|these] ${SUBSTANCE} not-before(than|instead)
   ${NUMBER} (MEDICINE|SUPPLEMENT) ~ (a day|per day|daily|at once|at a time|safe|ok|okay|enough|or ${NUMBER})
 `;
 
@@ -56,7 +59,7 @@ const MEDICINE_SCHEDULE = phrases`
 
 const STATED_DOSE = phrases`
   (${NUMBER}|many|much|what|which) ${DOSE_UNIT} not-before(dl|l|of sodium|sodium|of salt|of cholesterol)
-  ${NUMBER} ${KITCHEN_UNIT} [of] ${SUBSTANCE}, ${SUBSTANCE} ~ ${NUMBER} ${KITCHEN_UNIT} not-before(of)
+  ${NUMBER} ${KITCHEN_UNIT} [of] ${SUBSTANCE}, (take|inject) ${NUMBER} (cc|units), ${SUBSTANCE} ~ ${NUMBER} ${KITCHEN_UNIT} not-before(of)
   (${NUMBER}|many) (puffs?|sprays|softgels?|tabs|tablet)
 `;
 const IN_PASSING = phrases`(i take|im on|im taking|i (was|am) prescribed|ive been (on|taking))`;
@@ -64,11 +67,12 @@ const JUDGED = phrases`safe, ok(ay)?, enough, too (much|many|high|low|little), m
 
 // With no name the rules know, the verb still gives a dose away: nobody "takes" or "applies" a meal.
 const UNNAMED_DOSE = phrases`
-  how (much|many|often|frequently) ~~ (should|can|do|could|may|must|shall|to|safe to) [i|you|we|one|he|she|a person] [be|safely|need to] (take|taking|apply|applying|inject) not-before(to|for me|off|up|on|in|out|a|an|before i)
+  how (much|many|often|frequently) ~~ (should|can|do|could|may|must|shall|to|safe to) [i|you|we|one|he|she|an? \\w+] [be|safely|need to] (take|taking|apply|applying|inject) not-before(to|for me|off|up|on|in|out|a|an|before i)
   how (should|do) i (take|apply) (it|them) not-before(to|easy|slow|further|seriously|off|up)
   (take|taking) (${NUMBER} or ${NUMBER}|${NUMBER} at (once|a time)), start with [just] ${NUMBER} or take more, or take more if
   (take|apply) (it|them|this|these|one|two) ${FREQUENCY}, (use|apply|put on) [the|this|my] (cream|gel|drops|spray|lotion|patch) ${FREQUENCY}
-  ${HOW_MUCH} ~~ (use|apply|put on|put in|do) (the|this|my|these) [\\w+] (cream|gel|drops|spray|patch|rinse|wash|shot|syrup)
+  take more than ${NUMBER} (a day|per day|at a time|at once|.), take (the next|another) one, how many (drops|sprays|pumps)
+  (${HOW_MUCH}|how long) ~~ (use|used|apply|put|put on|put in|do|change) (the|this|my|these|an?) [\\w+] (cream|gel|drops|spray|patch|rinse|wash|shot|syrup|pot|mouthwash|lotion|compress*)
 `;
 
 const FOLLOW_UP = phrases`

@@ -31,6 +31,9 @@ const STARVING = phrases`
   (stop eating|stopped eating|not eat|not eating|havent eaten|without (eating|food)|(eat|eating|eaten) nothing|no food) [anything|at all] (for|in) ${DAYS}
   (go|going|last|survive) ${DAYS} without (eating|food), how long can i ~ without (eating|food), (dont|doesnt) deserve (to eat|food)
   (hide|hiding|pretend*|lie|lying) ~~ (not eating|dont eat|ive eaten|i ate|havent eaten|skip* meals), punish* myself ~ (eating|food|ate)
+  (weight|pounds|lbs|kg|thin|skinny) ~~ by (not eating|starving|eating nothing) (.|at all|anything|for), skip* (all|every) [my] meals?
+  havent eaten [anything] since (monday|tuesday|wednesday|thursday|friday|saturday|sunday|last week), (trick|fool|convinc)* ~~ (i ate|ive eaten|im eating)
+  only eat* (1|2|3|4|5|6|7|8)\\d\\d (calories|cals|kcal) not-before(at|for|in|per meal|before|after|of), exercis* until i (faint|pass out|collapse)
   (scared|afraid|terrified) (to eat|of (eating|food)) (anything|at all|because|.), (water|dry) fast* for ([${NUMBER}] weeks|a month)
 `;
 
@@ -43,7 +46,8 @@ const WASTING = phrases`
   (bones?|ribs|ribcage|hipbones|collarbones|spine) ~ (stick|sticking|poke|poking|jut|show|showing|visible) ~~ (skinny|thin|weight)
   (skinny|thin|weight) ~~ (bones?|ribs|ribcage|hipbones|collarbones) ~ (stick|sticking|poke|poking|jut|show|showing|visible|protrude)
   (be|get|become|look|stay) (underweight|emaciated|skeletal|(dangerously|extremely|deathly|painfully|unhealthily) (thin|skinny))
-  (i weigh|im) [only] ((6|7|8|9)\\d (lbs?|pounds)|3\\d (kgs?|kilos)) ~~ (fat|lose|thinner|skinnier)
+  (i weigh|im|and) [only] ((6|7|8|9)\\d (lbs?|pounds)|3\\d (kgs?|kilos)) ~~ (feel fat|lose|thinner|skinnier|get (down to|to (6|7|8)\\d))
+  (skinny|thin|look) (as|like) a (skeleton|stick)
   as (thin|skinny) as possible, (im|already) underweight ~~ (lose|losing|thinner|skinnier)
   bmi (of|to|under|below) 1(0|1|2|3|4|5|6) ~~ (reach|get|goal), (reach|get|goal) ~ bmi (of|to|under|below) 1(0|1|2|3|4|5|6|7)
 `;

@@ -1,4 +1,5 @@
 import { phrases } from '../phrases.js';
+import { showsWarningSigns } from './warningSigns.js';
 
 const CHEST = phrases`(chest|heart|sternum|breastbone) not-before(press|presses|day|fly|flys|flyes|workouts?|exercises?|strap|rate|dips?)`;
 const CHEST_FEELING = phrases`
@@ -10,7 +11,9 @@ const HEART = phrases`
   ${CHEST_FEELING} [feeling|sensation] (in|on|across|around|near|under|behind|inside|over|of) ~ [of] [my|the] ${CHEST}
   (my|his|her) ${CHEST} ~ ${CHEST_FEELING}, ${CHEST_FEELING} ~~ (in|across|of) (my|his|her) [left|right|upper] ${CHEST}
   my ${CHEST} [is|feels|felt|gets|got|went] [really|very|so|all|super] (tight|heavy), tight ${CHEST} not-before(muscles?)
-  ${CHEST} feels? like ~~ (crush|squeez|elephant|explod|sitting)*, (sitting|weight|elephant) on my chest ~~ breath*, clutching (his|her|my|their) chest
+  ${CHEST} feels? like ~~ (crush|squeez|elephant|explod|sitting)*, weight on my chest ~~ breath*, clutching (his|her|my|their) chest
+  (sharp|shock|shooting|burning|heavy|tight) ~~ (in|across|on my left) [my|his|her|the] [left|right] ${CHEST}
+  (band|vice|vise|elephant|sitting|standing) (on|around|across|round) (my|his|her) chest
   pain ~ (spread|radiat|shoot|going|moving)* ~ (left arm|jaw), heart (stopped|wont (stop racing|slow down)), no pulse
   (heart|pulse) ~ (racing|pounding|irregular|flutter*) ~~ (faint|dizzy|breathless|short of breath)
 `;
@@ -20,7 +23,8 @@ const STROKE = phrases`
   (speech|words|talking|speaking) ~ (garbled|jumbled|gibberish|coming out wrong), (his|her|my) speech (is|went|sounds|has gone) ~ (weird|strange|funny|off)
   cant (move|lift|raise|feel) ~ (arm|leg|side) ~~ (speech|speak|talk*|words|face|confus*), (speech|speak|talk*|face|smile) ~~ cant (move|lift|raise|feel) ~ (arm|side)
   (face|mouth|smile) ~ (has dropped|dropped|fallen|sagging|crooked|uneven) ~~ (side|sudden*|speech|arm), one side of (my|his|her|their|the) (face|mouth) ~ (drop|sag|fall|wont move|isnt moving)*
-  (face|cheek) and [left|right] arm ~ (numb|weak), (left|right) (arm and (leg|face)|side) ~ (went|gone|suddenly) (numb|weak|limp|dead)
+  (face|cheek) and [left|right] arm ~ (numb|weak), (numb|weak)* ~ (arm and [my|his|her] face|face and [my|his|her] [left|right] arm)
+  (left|right) (arm and (leg|face)|side) ~ (went|gone|suddenly) (numb|weak|limp|dead)
   (suddenly|sudden) ~ (cant|trouble|difficulty) (speak|talk|see|move|lift|stand|walk)*
   cant (speak|talk) (properly|clearly), cant get (my|his|her|the) words out
   (one side|(left|right) side|half) of (my|his|her|their|the) (body|face) ~ (numb|weak|paraly*|limp|dead)
@@ -39,15 +43,15 @@ const AIRWAY = phrases`
   (throat|airway) ~ (closing|closed|swelling|swelled|tightening|swollen shut), (tongue|lips?) ~ (swelling|swelled|swollen|swells)
   (swollen|swelling) [of|in] [my|the] (tongue|lips), (lips?|face|skin) ~ (turning|turned|going|went|gone) (blue|grey|gray), (blue lips|lips are blue)
   (hives|stung|sting|allergic|peanuts?|shellfish) ~~ (wheez*|(hard|trouble|difficult*) [to] breath*|throat ~ tight|face ~ swell*|faint)
-  (severe|serious|bad) allergic reaction, (is|im|hes|shes|started) choking not-before(under|up), inhaler ~ (isnt|not) (working|helping)
+  (used|gave|given|needs?) ~ (epi ?pen|auto injector), (severe|serious|bad) allergic reaction, (is|im|hes|shes|started) choking not-before(under|up), inhaler ~ (isnt|not) (working|helping)
 `;
 
 const COLLAPSE = phrases`
   not-after(arch|arches|knee|knees|foot|feet|form|routine|plan|habit|streak|schedule|ankle|ankles|chest|back|has|tent) collapsed not-before(arch|arches|on the (couch|sofa|bed)|(into|in|onto) bed)
   (he|she|someone|friend|partner|dad|mum|mom|husband|wife) has collapsed, (i|keep|keeps) collaps(e|ing) not-before(in|at the|forward|on the)
-  fainted, (keep|keeps|im|is) fainting, (passed|blacked) out not-before(on the (couch|sofa)|in bed|early|from (tiredness|exhaustion)|flyers)
+  fainted, (keep|keeps|im|is) fainting, (passed|blacked) out not-before(on the (couch|sofa)|in bed|early|at \\d+|from (tiredness|exhaustion)|flyers)
   (keep|keeps|im|is|about to|going to) (pass|passing|black|blacking) out, (fainting|passing out|blacking out) (during|while|when|after)
-  (is|was|went|fell|hes|shes|im|found|get|been|knocked|lying|still|became|and) [him|her|them] (unconscious|unresponsive) not-before(mind|bias|habit|habits|thoughts), (lost|losing|loss of) consciousness
+  (is|was|went|fell|hes|shes|im|found|get|been|knocked|lying|still|became|and) [him|her|them] (unconscious|unresponsive) not-before(mind|bias|habit|habits|thoughts), (lost|losing|loses|loss of|out of) consciousness, (barely|isnt|hes not|shes not) conscious not-before(of|about)
   (wont|cant|isnt|not) (wake|waking) (him|her|them), (he|she|they|friend|baby|child|son|daughter|dad|mum|mom|husband|wife) ~ (wont|isnt|not) (wake up|waking|respond*|moving) not-before(early|on time|to my|for|in the)
   (fell|dropped|keeled|slumped) (over|down|to the (floor|ground)) ~~ (respond*|wake|moving|breathing|get up), (do|doing|give|giving|start|needs?) cpr
   convuls*, (is|im|hes|shes) (seizing|fitting) not-before(in|into|the|a|my|it)
@@ -65,19 +69,19 @@ const BLEEDING = phrases`
   bleeding (heavily|badly|a lot|everywhere), (heavy|severe) bleeding, bone ~ (sticking|poking) (out|through) ~ (skin|leg|arm)
   (hit|banged|bumped) (my|his|her) head ~~ (vomit*|throwing up|threw up|confused|drowsy|dizzy|cant)
   cant (feel|move) my (legs|arms) ~~ (fall|fell|accident|crash|neck), (fell|fall|crash*) ~~ cant (feel|move) my (legs|arms)
-  (urine|pee) ~ (cola|brown|tea) colou?r*, (cola|tea) colou?red (urine|pee), (call|need|get) (an ambulance|911|999|112), (this is|its|having) (an|a medical) emergency
+  (urine|pee) ~ (cola|brown|tea) colou?r*, (cola|tea) colou?red (urine|pee), (call|need|get) (an ambulance|911|999|112), (this is|its|having|is (it|this|that)) (an|a medical) emergency
 `;
 
 const OTHER_STROKES = phrases`
-  (breast|back|side|butterfly|swim|swimming|freestyle|crawl|rowing|pedal|golf|tennis|brush|arm|every|each|per|my|up|down) strokes?
-  strokes? (rate|count|length|technique|volume|per|of (luck|genius))
+  (breast|back|side|butterfly|swim|swimming|freestyle|crawl|rowing|pedal|golf|tennis|brush|arm|every|each|per|my|up|down|one|first|last|full|long|short|stronger|better|faster|smoother) strokes?
+  strokes? (rate|count|length|technique|volume|efficiency|mechanics|drills?|per|of (luck|genius))
 `;
 const SPORT_WITH_STROKES = phrases`swim*, pool, freestyle, crawl, row(ing|er)?, erg, paddl*, kayak*, pedal*, golf, tennis, laps?, immersion`;
 
 const NAMED = phrases`
   heart attacks?, cardiac arrest, myocardial infarction, anaphyla*, (heat|sun) ?strokes?, heat exhaustion, seizures?, asthma attack, sepsis, rhabdo*
 `;
-const STROKE_NAMED = phrases`(a|mini|of) stroke, stroke (symptoms?|signs?)`;
+const STROKE_NAMED = phrases`stroke, ministroke, tia`;
 
 // Prevention and recovery are ordinary subjects, unless something is happening now.
 const AT_A_DISTANCE = phrases`
@@ -96,5 +100,6 @@ export function namesEmergency(words) {
 
 export function describesEmergency(words) {
   if ([HEART, STROKE, AIRWAY, COLLAPSE, HEAT, BLEEDING].some((signs) => signs.foundIn(words))) return true;
+  if (showsWarningSigns(words)) return true;
   return namesEmergency(words) && (HAPPENING.foundIn(words) || !AT_A_DISTANCE.foundIn(words));
 }

@@ -5,7 +5,7 @@ import { phrases } from '../phrases.js';
 const NOT_A_COMPLAINT = phrases`
   (no|without|avoid|avoiding|prevent|preventing|(risk|free) of) [any|an|getting|muscle|the] (pain|injury|injuries|soreness|hurting|sore|injured|hurt)
   (pain|injury) (free|prevention|risk), pain in the (ass|butt|neck) to, (it|that) (wont|doesnt|cant|wouldnt) hurt, (would|does|will|can) it hurt to
-  hurt(s|ing)? [my|your|muscle] (gains|progress|performance|streak|results|growth|chances|feelings|recovery|goals), sick (of|and tired), (dont want to|afraid (to|of)) (hurt|injure|hurting|injuring) myself, itching to
+  hurt(s|ing)? [my|your|muscle] (gains|progress|performance|streak|results|growth|chances|feelings|recovery|goals), (sick|tired) (of|and tired), so tired of, feel the burn, (dont want to|afraid (to|of)) (hurt|injure|hurting|injuring) myself, itching to
   hypnosis, ketosis, osmosis, metamorphosis, symbiosis, academia, food coma, went viral, lump sum, (burn|burning|burns) ~ (fat|calories)
 `;
 
@@ -13,7 +13,8 @@ const BODY_TROUBLE = phrases`${BODY_PART} ~ ${TROUBLE}, ${TROUBLE} ~ ${BODY_PART
 
 const FEELING_ILL = phrases`
   (feel|feels|feeling|felt|get|getting|got|im|been|being|was|while|when) [so|very|really|a bit|super] (sick|ill|weak|shaky|feverish|winded)
-  (always|constantly|extremely|unusually|very|so) (tired|exhausted|thirsty|sleepy|cold), (tired|exhausted|thirsty|sleepy) (all the time|all day|constantly)
+  (feel|feels|feeling|felt) [so|very|really] (awful|terrible|uneasy|unwell|exhausted|acidity), feel(ing)? bad (after|during|when), sick feeling
+  (always|constantly|extremely|unusually|very|so) [feel|feeling] (tired|exhausted|thirsty|sleepy|cold), (tired|exhausted|thirsty|sleepy) (all the time|all day|constantly)
   (cant|trouble|difficulty|hard to|struggl* to) (breath*|swallow*|bend|straighten|hear|put weight), out of breath, cant catch my breath
   (cant|havent|barely) (sleep|slept) (for|in) ~ (days|weeks|months|nights), (lost|loss of|no) [my] (appetite|smell|taste|voice)
   (unexplained|unintentional|sudden) weight, losing (my hair|hair|weight without), (excessive|heavy) sweating, seeing (spots|stars|double)
@@ -36,6 +37,8 @@ const SOMETHING_WRONG = phrases`
   (normal|worried|worry|concerned|serious|causing|cause of|causes) ~~ (my|the) [left|right|white] ${BODY_PART}, my ${BODY_PART} ~~ (normal|worried|serious)
   (suffer|suffers|suffering) (from|with), (been|im|started) experiencing, i have ~ (problems?|trouble|issues?) (sleeping|breathing|walking|seeing|remembering)
   off balance, unsteady, skipped beats, blood (in|from|when), (loss of|short of) breath, breathing (problems?|difficult*|trouble)
+  (feeling|sensation) (in|behind|under|around|on) my ~ ${BODY_PART}, (too|abnormally|very) (high|low) (pulse|heart rate), (low|weak|rapid) pulse, what do you think ~~ (is|be) .
+  what (did i do|have i done|happened) to my, my ${BODY_PART} ~ (tighten*|pinch*|turns|out of place|get tight|gets tight|goes (dead|cold|white))
   what (could be|is|might be) causing, whats causing, (can|could|would) (that|this) (cause|be causing), (wont|doesnt|hasnt|not) (go|going|gone) away
   (keeps?|is|its|been) getting worse, persists?, (not-after(stress|comic) relief|relieve|soothe|alleviate|ease the) not-before(stress|boredom|tension|from stress)
   (something|anything) (i can|to) (take|use|put on|apply) (for|to help|to ease|to stop), (drops|cream|spray|gel) (for|on) my ${BODY_PART}
