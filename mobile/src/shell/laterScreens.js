@@ -1,6 +1,9 @@
 // Each entry is a function, so that a screen's code runs only when it is first shown.
 import { OnboardingScreen } from '@/features/account/screens/OnboardingScreen';
 import { WelcomeScreen } from '@/features/account/screens/WelcomeScreen';
+import { ChatHistoryScreen } from '@/features/chat/screens/ChatHistoryScreen';
+import { ChatScreen } from '@/features/chat/screens/ChatScreen';
+import { ConversationScreen } from '@/features/chat/screens/ConversationScreen';
 import { HabitEditorPanel } from '@/features/habits/components/HabitEditorPanel';
 import { HabitScreen } from '@/features/habits/screens/HabitScreen';
 import { HabitsScreen } from '@/features/habits/screens/HabitsScreen';
@@ -15,6 +18,9 @@ export const laterScreens = {
   Habit: () => HabitScreen,
   HabitTemplates: () => HabitTemplatesScreen,
   HabitEditor: () => HabitEditorPanel,
+  Chat: () => ChatScreen,
+  ChatHistory: () => ChatHistoryScreen,
+  Conversation: () => ConversationScreen,
   More: () => MoreScreen,
   Profile: () => ProfileScreen,
 };

@@ -3,11 +3,12 @@
 export const TABS = [
   { name: 'Today', icon: 'Sun' },
   { name: 'Habits', icon: 'ListChecks' },
+  { name: 'Chat', icon: 'MessageCircle' },
   { name: 'More', icon: 'Ellipsis' },
 ];
 
 /** Any tab's stack can push these, so `navigation.navigate(name)` works from anywhere and Back returns. */
-export const PUSHED = ['Habit', 'HabitTemplates', 'Profile'];
+export const PUSHED = ['Habit', 'HabitTemplates', 'Conversation', 'ChatHistory', 'Profile'];
 
 /** Full-screen activities, above the tabs. */
 export const MODALS = [];

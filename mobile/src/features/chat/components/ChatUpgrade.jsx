@@ -1,0 +1,10 @@
+import { UpgradeOffer } from '@/features/pro';
+
+export function ChatUpgrade() {
+  return (
+    <UpgradeOffer
+      title="Chat is part of Pro"
+      detail="Ask about workouts, meals, habits and mindfulness, hear how your week is going, and add a suggested habit in one tap."
+    />
+  );
+}

@@ -1,0 +1,114 @@
+import { LIMITS } from '@wellness/core/limits';
+import { chatTextField } from '@wellness/core/schemas/chat';
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
+import { useIsPro } from '@/features/pro';
+import { useOnline } from '@/shared/api';
+import { RoundButton, Txt } from '@/shared/components';
+import { messageBoxProps, messageBoxStyle } from '@/shared/device/keyboard';
+import { colors, faces, flow, space, surfaces, TOUCH } from '@/shared/theme';
+import { saveDraft, useDraft } from '../services/writing';
+import { SendNotice } from './SendNotice';
+
+const COUNTED_FROM = LIMITS.chatMessage - 200;
+// Far past the limit, so that a long paste can be cut down, yet cannot fill the device's storage.
+const LONGEST_DRAFT = LIMITS.chatMessage * 25;
+
+const figure = (number) => number.toLocaleString('en-US');
+
+/**
+ * `onSend(text)` clears the draft once the message is safe elsewhere. With `onStop` the button stops the reply,
+ * and while `busy` it waits. It stays open at the daily limit, where the server still answers a crisis.
+ */
+export function Composer({ draftId, busy, problem, onSend, onStop }) {
+  const draft = useDraft(draftId);
+  const online = useOnline();
+  const pro = useIsPro();
+  const [focused, setFocused] = useState(false);
+  const open = online && pro;
+  const length = [...draft.trim()].length;
+  const { data: text, error } = chatTextField.safeParse(draft);
+  const fault = length > 0 ? error?.issues[0].message : undefined;
+  const ready = open && Boolean(text) && !busy && !onStop;
+  const send = () => ready && onSend(text);
+
+  return (
+    <View style={styles.dock}>
+      <SendNotice pro={pro} problem={problem} />
+      {(fault || length >= COUNTED_FROM) && (
+        <View style={flow.row}>
+          <Txt kind="small" role="alert" color={colors.danger} style={flow.fill}>
+            {fault}
+          </Txt>
+          <Txt kind="numberSmall" color={fault && colors.danger}>
+            {figure(length)}/{figure(LIMITS.chatMessage)}
+          </Txt>
+        </View>
+      )}
+      <View style={[flow.row, styles.row]}>
+        <TextInput
+          multiline
+          aria-label="Message"
+          aria-invalid={Boolean(fault)}
+          aria-disabled={!open}
+          readOnly={!open}
+          placeholder="Ask a question"
+          placeholderTextColor={colors.faint}
+          keyboardAppearance="dark"
+          maxLength={LONGEST_DRAFT}
+          value={draft}
+          onChangeText={(typed) => saveDraft(draftId, typed)}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[styles.box, messageBoxStyle, focused && styles.focused, fault && styles.faulty, !open && styles.shut]}
+          {...messageBoxProps(send)}
+        />
+        {busy ? (
+          <ActivityIndicator aria-label="Please wait" color={colors.ink} style={styles.waiting} />
+        ) : onStop ? (
+          <RoundButton icon="Square" label="Stop reply" fill={colors.ink} disabled={!online} onPress={onStop} />
+        ) : (
+          <RoundButton
+            icon="ArrowUp"
+            label="Send"
+            fill={ready ? colors.ink : undefined}
+            disabled={!ready}
+            onPress={send}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  row: { alignItems: 'flex-end' },
+  box: {
+    ...surfaces.control,
+    ...flow.fill,
+    minHeight: TOUCH,
+    maxHeight: 132,
+    paddingHorizontal: space.md,
+    paddingTop: 10,
+    paddingBottom: 10,
+    borderRadius: TOUCH / 2,
+    color: colors.ink,
+    fontFamily: faces.regular,
+    fontSize: 16,
+    lineHeight: 22,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  focused: { borderColor: colors.faint },
+  faulty: { borderColor: colors.danger },
+  shut: { color: colors.faint, backgroundColor: colors.card },
+  waiting: { width: TOUCH, height: TOUCH },
+});

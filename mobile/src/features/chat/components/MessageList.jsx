@@ -1,0 +1,94 @@
+import { localDate } from '@wellness/core/zones';
+import { useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useOnline } from '@/shared/api';
+import { ActionError, RoundButton, TextAction, Txt } from '@/shared/components';
+import { useAction } from '@/shared/hooks/useAction';
+import { useClock, useToday } from '@/shared/hooks/useClock';
+import { flow, space } from '@/shared/theme';
+import { dayLabel } from '@/shared/utils/labels';
+import { useFollowing } from '../hooks/useFollowing';
+import { loadEarlierMessages } from '../services/conversations';
+import { ChatUpgrade } from './ChatUpgrade';
+import { Question } from './Question';
+import { ComingReply, Reply } from './Reply';
+import { ReportPanel } from './ReportPanel';
+
+/** For each message, its date if it is the first of that day. */
+function useDayBreaks(messages) {
+  const timeZone = useClock((clock) => clock.timeZone);
+  return useMemo(() => {
+    let last = '';
+    return messages.map(({ role, at }) => {
+      const date = role === 'user' && localDate(Date.parse(at), timeZone);
+      return date && date !== last && (last = date);
+    });
+  }, [messages, timeZone]);
+}
+
+export function MessageList({ threadId, conversation, pro }) {
+  const { messages, more, pending, partial, reasons, sendingId, refusal } = conversation;
+  const online = useOnline();
+  const today = useToday();
+  const dayBreaks = useDayBreaks(messages);
+  const [reporting, setReporting] = useState(null);
+  const newest = messages.findLast(({ role }) => role === 'user');
+  const following = useFollowing({
+    firstId: messages[0].id,
+    askedId: sendingId === newest?.id ? sendingId : null,
+    endMatters: refusal?.code === 'pro_required',
+  });
+  const earlier = useAction(() => {
+    following.holdStill();
+    return loadEarlierMessages(threadId);
+  });
+
+  return (
+    <View style={flow.fill}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        {...following.scrollProps}
+      >
+        <View ref={following.content} collapsable={false} role="log" aria-label="Messages" style={styles.content}>
+          {online && <ActionError action={earlier} />}
+          {more && (
+            <TextAction label="Show earlier messages" disabled={!online || earlier.busy} onPress={earlier.run} />
+          )}
+          {messages.map((message, index) =>
+            message.role === 'assistant' ? (
+              <Reply key={message.id} reply={message} onReport={setReporting} />
+            ) : (
+              <View
+                key={message.id}
+                ref={message === newest ? following.question : null}
+                collapsable={false}
+                style={styles.turn}
+              >
+                {dayBreaks[index] && (
+                  <Txt kind="micro" centred>
+                    {dayLabel(dayBreaks[index], today)}
+                  </Txt>
+                )}
+                <Question message={message} reason={reasons[message.id]} canRetry={online && pro && !pending} />
+                {message === pending && <ComingReply text={partial?.id === message.id ? partial.text : ''} />}
+              </View>
+            ),
+          )}
+          {!pro && <ChatUpgrade />}
+        </View>
+      </ScrollView>
+      {following.awayFromEnd && (
+        <RoundButton icon="ArrowDown" label="Jump to the end" style={styles.jump} onPress={following.showEnd} />
+      )}
+      {reporting && <ReportPanel reply={reporting} onClose={() => setReporting(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.md, gap: 12 },
+  turn: { gap: 12, paddingTop: space.sm },
+  jump: { position: 'absolute', bottom: 12, alignSelf: 'center', boxShadow: '0 4px 14px rgba(0, 0, 0, 0.6)' },
+});

@@ -1,0 +1,15 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { onReconnect } from '@/shared/api';
+import { onForeground } from '@/shared/device/foreground';
+
+/** Calls `refresh` when the screen is focused and, while it is, when the app or the connection returns. */
+export function useRefresh(refresh) {
+  useFocusEffect(
+    useCallback(() => {
+      refresh();
+      const stops = [onReconnect(refresh), onForeground(refresh)];
+      return () => stops.forEach((stop) => stop());
+    }, [refresh]),
+  );
+}

@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsPro } from '@/features/pro';
+import { useOnline } from '@/shared/api';
+import { ActionButton, BackBar, Placeholder, RemoteView, RoundButton, Txt } from '@/shared/components';
+import { useAction } from '@/shared/hooks/useAction';
+import { colors, space } from '@/shared/theme';
+import { AboutPanel } from '../components/AboutPanel';
+import { ChatFrame } from '../components/ChatFrame';
+import { ChatUpgrade } from '../components/ChatUpgrade';
+import { Composer } from '../components/Composer';
+import { MessageList } from '../components/MessageList';
+import { Opening } from '../components/Opening';
+import { useConversation } from '../hooks/useConversation';
+import { useDeleteThread } from '../hooks/useDeleteThread';
+import { useReplyAnnouncement } from '../hooks/useReplyAnnouncement';
+import { useThreadList } from '../services/threadList';
+import { sendMessage, stopReply } from '../services/turns';
+import { NEW_THREAD, saveDraft } from '../services/writing';
+
+function TitleBar({ title, canDelete, onDelete }) {
+  const [explaining, setExplaining] = useState(false);
+  const buttons = (
+    <View style={styles.buttons}>
+      <RoundButton bare icon="Info" label="About the chat" color={colors.soft} onPress={() => setExplaining(true)} />
+      <RoundButton
+        bare
+        icon="Trash2"
+        label="Delete conversation"
+        color={colors.soft}
+        disabled={!canDelete}
+        onPress={onDelete}
+      />
+    </View>
+  );
+  return (
+    <View style={styles.bar}>
+      <BackBar action={buttons}>
+        <Txt kind="strong" role="heading" aria-level={1} numberOfLines={1}>
+          {title}
+        </Txt>
+      </BackBar>
+      {explaining && <AboutPanel onClose={() => setExplaining(false)} />}
+    </View>
+  );
+}
+
+function Conversation({ id, navigation }) {
+  const pro = useIsPro();
+  const online = useOnline();
+  const conversation = useConversation(id);
+  const { messages, pending, loaded, loadError, deleted, refusal, sendingId, reload } = conversation;
+  const title = useThreadList(({ threads }) => threads?.find((thread) => thread.id === id)?.title);
+  const remove = useDeleteThread(navigation.goBack);
+  const stop = useAction(stopReply);
+  useReplyAnnouncement(conversation);
+
+  // The server lists no empty thread, so a draft kept under its id could not be found again.
+  const draftId = loaded && messages.length === 0 ? NEW_THREAD : id;
+  function ask(text) {
+    stop.clear();
+    remove.clear();
+    sendMessage(id, text);
+  }
+  function sendDraft(text) {
+    ask(text);
+    saveDraft(draftId, '');
+  }
+
+  return (
+    <ChatFrame>
+      <TitleBar
+        title={title ?? messages[0]?.text ?? 'Chat'}
+        canDelete={online && !deleted}
+        onDelete={() => remove.run(id)}
+      />
+      {messages.length > 0 ? (
+        <MessageList threadId={id} conversation={conversation} pro={pro} />
+      ) : (
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.blank}>
+          {deleted ? (
+            <Placeholder
+              icon="Trash2"
+              title="This conversation was deleted"
+              detail="Its messages are gone from every device."
+            >
+              <ActionButton label="Start a new one" onPress={() => navigation.popTo('Chat')} />
+            </Placeholder>
+          ) : (
+            <RemoteView remote={{ data: loaded && !sendingId ? messages : undefined, error: loadError, reload }}>
+              {() => (pro ? <Opening disabled={!online} onAsk={ask} /> : <ChatUpgrade />)}
+            </RemoteView>
+          )}
+        </ScrollView>
+      )}
+      {loaded && (
+        <Composer
+          draftId={draftId}
+          busy={stop.busy}
+          problem={remove.error ?? (pending && stop.error) ?? refusal}
+          onSend={sendDraft}
+          onStop={pending && (() => stop.run(pending))}
+        />
+      )}
+    </ChatFrame>
+  );
+}
+
+export function ConversationScreen({ route: { params }, navigation }) {
+  return <Conversation key={params.id} id={params.id} navigation={navigation} />;
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colors.line },
+  buttons: { flexDirection: 'row', marginHorizontal: -space.sm },
+  blank: { flexGrow: 1, padding: space.lg },
+});

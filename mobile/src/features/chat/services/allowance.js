@@ -1,0 +1,22 @@
+// Today's quota and who answers, as the server last said.
+import { useClock } from '@/shared/hooks/useClock';
+import { readKept, useKept, writeKept } from '@/storage';
+import { chatApi } from './chatApi';
+
+const KEY = 'cache:chat:allowance';
+
+/** Only notices depend on it, and the server enforces the limit, so a failure changes nothing. */
+export const refreshAllowance = () =>
+  chatApi.allowance().then(
+    (allowance) => writeKept(KEY, allowance),
+    () => {},
+  );
+
+export const noteQuota = async (quota) => quota && writeKept(KEY, { ...(await readKept(KEY)), quota });
+
+/** `answeredBy` is 'model', 'guide', null for nobody, or undefined while unknown. `quota` lapses at its reset. */
+export function useAllowance() {
+  const { answeredBy, quota } = useKept(KEY) ?? {};
+  const current = useClock(() => Date.parse(quota?.resetsAt) > Date.now());
+  return { answeredBy, quota: current ? quota : null };
+}

@@ -1,0 +1,104 @@
+// Sending, retrying and stopping. The server alone knows how a turn ended, so whenever the stream does not
+// say, the thread is read again. The message's id makes posting it twice harmless.
+import { copy } from '@/shared/copy';
+import { newId } from '@/shared/device/ids';
+import { refreshProfile } from '@/storage';
+import { noteQuota } from './allowance';
+import { catchServerUp, chatApi, streamTurn } from './chatApi';
+import { conversationOf, refreshConversation, storeTurn, updateConversation } from './conversations';
+import { raiseThread } from './threadList';
+import { holdUnsent, NEW_THREAD, releaseUnsent, restoreToDraft } from './writing';
+
+// The server stored nothing, and sending again at once would not help.
+const REFUSALS = ['pro_required', 'daily_limit', 'chat_unavailable', 'reply_pending', 'invalid'];
+const STOP_AGAIN_MS = 300;
+
+const isSending = ({ threadId, id }) => conversationOf(threadId).sendingId === id;
+
+function finishSending(message) {
+  if (isSending(message)) updateConversation(message.threadId, { sendingId: null });
+}
+
+function explain({ threadId, id }, reason) {
+  updateConversation(threadId, { reasons: { ...conversationOf(threadId).reasons, [id]: reason } });
+}
+
+function applyEvent(message, name, data) {
+  const { threadId, id } = message;
+  if (!isSending(message)) return;
+  if (name === 'text') {
+    updateConversation(threadId, { partial: { id, text: conversationOf(threadId).partial.text + data.text } });
+    return;
+  }
+  if (name === 'error') explain(message, data.error.message);
+  storeTurn(threadId, data);
+  noteQuota(data.quota);
+  if (name === 'accepted') raiseThread(message);
+  else finishSending(message);
+}
+
+/** Takes a new message back off the screen and into the composer. */
+async function takeBack(message) {
+  const { threadId, text } = message;
+  await restoreToDraft(conversationOf(threadId).messages.length > 0 ? threadId : NEW_THREAD, text);
+  await releaseUnsent([message]);
+}
+
+async function recover(message, error, { isNew }) {
+  const { threadId } = message;
+  noteQuota(error.body?.quota);
+  // If the profile cannot be read, the refusal below still says why.
+  if (error.code === 'pro_required') await refreshProfile().catch(() => {});
+  await refreshConversation(threadId);
+  if (!isSending(message)) return;
+
+  const stored = conversationOf(threadId).messages.find(({ id }) => id === message.id);
+  if (stored && stored.status !== 'failed') raiseThread(message);
+  else if (!REFUSALS.includes(error.code)) explain(message, stored ? null : `Not sent. ${error.message}`);
+  else {
+    updateConversation(threadId, { refusal: error });
+    if (isNew) await takeBack(message);
+  }
+}
+
+async function deliver(message, options) {
+  const { threadId, id } = message;
+  updateConversation(threadId, { sendingId: id, partial: { id, text: '' }, refusal: null });
+  explain(message, null);
+  if (options.isNew) await holdUnsent(message);
+  if (!isSending(message)) return;
+  let failure = { message: copy.unexpected };
+  try {
+    await catchServerUp();
+    await streamTurn(threadId, message, (name, data) => applyEvent(message, name, data));
+  } catch (error) {
+    failure = error;
+  }
+  if (isSending(message)) await recover(message, failure, options);
+  finishSending(message);
+}
+
+export function sendMessage(threadId, text) {
+  const { messages, sendingId } = conversationOf(threadId);
+  const message = { id: newId(), threadId, role: 'user', text, at: new Date().toISOString(), status: 'failed' };
+  return sendingId ? undefined : deliver({ ...message, after: messages.at(-1)?.id ?? null }, { isNew: true });
+}
+
+export const retryMessage = (message) =>
+  conversationOf(message.threadId).sendingId ? undefined : deliver(message, { isNew: false });
+
+/** Keeps the reply so far. A message still on its way has nothing to stop yet, so this asks until it has. */
+export async function stopReply(message) {
+  const turn = await chatApi.stop(message.threadId);
+  if (turn.message) {
+    storeTurn(message.threadId, turn);
+    noteQuota(turn.quota);
+    raiseThread(turn.message);
+    finishSending(turn.message);
+  } else if (isSending(message)) {
+    await new Promise((resolve) => setTimeout(resolve, STOP_AGAIN_MS));
+    if (isSending(message)) await stopReply(message);
+  } else {
+    await refreshConversation(message.threadId);
+  }
+}
