@@ -4,6 +4,7 @@ import { join, resolve } from 'node:path';
 import { z } from 'zod';
 
 const DATA_HOMES = { darwin: 'Library/Application Support', win32: 'AppData/Local' };
+const PROXIES = /^(true|false|(loopback|linklocal|uniquelocal|[\da-f.:/, ])+)$/i;
 
 const text = z.string().optional();
 const url = (protocol, error) => z.url({ protocol, error, abort: true });
@@ -23,7 +24,11 @@ const settingsSchema = z.object({
     .refine((value) => new URL(value).pathname === '/', 'must have no path')
     .optional()
     .describe('The https address in links; required without --local'),
-  TRUST_PROXY: text.describe('Proxies in front of the server: their number, or their addresses'),
+  TRUST_PROXY: z
+    .string()
+    .regex(PROXIES, 'must be a number of proxies, or a list of their addresses')
+    .optional()
+    .describe('Proxies in front of the server: their number, or their addresses'),
   SMTP_URL: url(/^smtps?$/, 'must be an smtp:// or smtps:// address')
     .optional()
     .describe('The mail server; required without --local'),

@@ -3,13 +3,12 @@ import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { shiftDate } from '../../core/index.js';
 import { startTestApp } from '../testing/app.js';
-import { deletion, Device, fillAccount, habitChange, logChange } from '../testing/sync.js';
+import { datesUpTo, deletion, Device, fillAccount, habitChange, logChange } from '../testing/sync.js';
 import { PAGE } from './pull.js';
 
 const api = await startTestApp();
 after(api.close);
 
-const datesUpTo = (last, count) => Array.from({ length: count }, (_, index) => shiftDate(last, index + 1 - count));
 const assertSame = (a, b) => assert.deepEqual([a.records, a.days], [b.records, b.days]);
 
 test('12 habits over 2 years take two pages: records first, then the newest days', async () => {

@@ -48,3 +48,6 @@ export const clientFor = (origin) =>
     const response = await fetch(origin + url, { ...request, body: payload });
     return { status: response.status, text: await response.text(), headers: Object.fromEntries(response.headers) };
   });
+
+/** An error answer as `[status, code]`. */
+export const refusal = ({ status, body }) => [status, body.error?.code];

@@ -50,3 +50,19 @@ export async function spawnServer({ env, args = ['--local'], script = CLI } = {}
   }
   return { ...clientFor(url), url, pid: child.pid, output: () => output, stop };
 }
+
+/** Storage for the test `t`, with `spawn({ env, args })` to start servers on it. All is gone when the test ends. */
+export async function testStorage(t, cluster) {
+  const storage = await createStorage(cluster);
+  const servers = [];
+  t.after(async () => {
+    await Promise.all(servers.map((server) => server.stop('SIGKILL')));
+    await storage.remove();
+  });
+  async function spawnHere({ env, args } = {}) {
+    const server = await spawnServer({ env: { ...storage.env, ...env }, args });
+    servers.push(server);
+    return server;
+  }
+  return { env: storage.env, spawn: spawnHere };
+}

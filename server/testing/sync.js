@@ -1,7 +1,7 @@
 // Changes for POST /sync, and a device that keeps what it pulls.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { EVERY_DAY } from '../../core/index.js';
+import { EVERY_DAY, shiftDate } from '../../core/index.js';
 
 export const change = (type, data, { id = randomUUID(), updatedAt = '2026-06-01T08:00:00.000Z' } = {}) => ({
   type,
@@ -63,6 +63,9 @@ export class Device {
     if (record.deleted) for (const key of this.days.keys()) if (key.startsWith(record.id)) this.days.delete(key);
   }
 }
+
+export const datesUpTo = (last, count) =>
+  Array.from({ length: count }, (_, index) => shiftDate(last, index + 1 - count));
 
 /** Gives an account `habits` habits, each checked off on every one of `dates`. */
 export async function fillAccount(person, habits, dates) {
