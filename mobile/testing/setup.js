@@ -19,3 +19,4 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async (key) => void items.delete(key)),
   };
 });
+jest.mock('expo-notifications', () => require('./fakeNotifications'));

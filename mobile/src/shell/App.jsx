@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { restoreSession, useSession } from '@/features/account';
+import { askForNotifications } from '@/features/reminders';
 import { API_URL_PROBLEM, startConnectionMonitor } from '@/shared/api';
 import { ConfirmHost, ToastHost } from '@/shared/components';
 import { copy } from '@/shared/copy';
@@ -37,7 +38,7 @@ function Stage() {
   }
   if (status === 'starting') return null;
   if (status === 'out') return <Welcome />;
-  return isNew ? <Onboarding /> : <SignedIn key={userId} />;
+  return isNew ? <Onboarding onFinish={askForNotifications} /> : <SignedIn key={userId} />;
 }
 
 function Running() {

@@ -1,5 +1,6 @@
 import { AccountSettings } from '@/features/account/components/AccountSettings';
 import { ProSettings } from '@/features/pro';
+import { ReminderSettings } from '@/features/reminders';
 import { ActionButton, ActionError, Page, Section } from '@/shared/components';
 import { useAction } from '@/shared/hooks/useAction';
 import { askAndSignOut } from './signOut';
@@ -9,6 +10,7 @@ export function ProfileScreen() {
   return (
     <Page back title="Profile">
       <AccountSettings />
+      <ReminderSettings />
       <ProSettings />
       <Section label="Account">
         <ActionError action={leave} />

@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { followDeviceSettings } from '@/features/account';
 import { keepHabitTemplates, useHabitEditor } from '@/features/habits';
+import { startReminders } from '@/features/reminders';
+import { openInTab } from './navigationRef';
 import { Navigator } from './Navigator';
 import { loadLaterScreens, onDemand } from './onDemand';
 
@@ -17,7 +19,11 @@ export function SignedIn() {
       loadLaterScreens();
       keepHabitTemplates();
     }, PREFETCH_MS);
-    const stops = [() => clearTimeout(timer), followDeviceSettings()];
+    const stops = [
+      () => clearTimeout(timer),
+      followDeviceSettings(),
+      startReminders({ onOpen: () => openInTab('Today') }),
+    ];
     return () => stops.forEach((stop) => stop());
   }, []);
 

@@ -1,4 +1,5 @@
 import { endSession } from '@/features/account';
+import { clearReminders } from '@/features/reminders';
 import { confirm } from '@/shared/components';
 import { plural } from '@/shared/utils/labels';
 import { syncNow, useProfileState, useSynced } from '@/storage';
@@ -7,6 +8,7 @@ const unsentCount = () => useSynced.getState().waiting + Object.keys(useProfileS
 
 /** Leaves nothing of the account on this device. `farewell` shows on Welcome. */
 export async function signOut(farewell) {
+  await clearReminders();
   await endSession({ erase: true, farewell });
 }
 

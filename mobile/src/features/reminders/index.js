@@ -1,0 +1,7 @@
+export { DailyMessageCard } from './components/DailyMessageCard';
+export { ReminderNotices } from './components/ReminderNotices';
+export { ReminderSettings } from './components/ReminderSettings';
+export { UpcomingReminders } from './components/UpcomingReminders';
+export { askForNotifications } from './services/permissions';
+export { clearReminders } from './services/reconciler';
+export { startReminders } from './services/startReminders';

@@ -1,0 +1,92 @@
+import { toDay } from '@wellness/core/dates';
+import { countOn } from '@wellness/core/log';
+import { deleteRecord, logCount, logOf, useSynced } from '@/storage';
+import { device } from '../../../testing/fakeNotifications';
+import { addHabit, kill, launch, onOpen, phoneForTests, settle, waitUntil } from '../../../testing/reminderPhone';
+import { reminderDate } from './utils/times';
+
+const countsInJune = () => [1, 2, 3].map((day) => countOn(logOf('habit'), toDay(`2026-06-0${day}`)));
+const pressLast = (button) => settle(() => device.press(device.shown.at(-1), button));
+
+async function ringOnce(fields) {
+  await addHabit({ reminderTimes: ['08:01'], ...fields });
+  await waitUntil('06-01 08:02');
+}
+
+describe.each(['ios', 'android'])('on %s', (os) => {
+  phoneForTests(os);
+
+  test('a tap opens Today and logs nothing', async () => {
+    await ringOnce();
+    await pressLast();
+    expect(onOpen).toHaveBeenCalledTimes(1);
+    expect(countsInJune()).toEqual([0, 0, 0]);
+  });
+
+  test("Jun 2's 22:00 reminder answered at 00:20, with the app killed, logs Jun 2", async () => {
+    await addHabit({ reminderTimes: ['22:00'] });
+    await kill();
+    await waitUntil('06-03 00:20');
+    await pressLast('Log one');
+    await launch();
+    expect(countsInJune()).toEqual([0, 1, 0]);
+    expect(device.tray.size).toBe(0);
+  });
+
+  test('a press that wakes the app after a night asleep logs the new day', async () => {
+    await addHabit({ reminderTimes: ['07:00'] });
+    jest.setSystemTime(Date.parse('2026-06-02T07:01+01:00'));
+    await device.catchUp();
+    await pressLast('Log one');
+    expect(countsInJune()).toEqual([0, 1, 0]);
+  });
+
+  test('a press counts once, however often it is delivered', async () => {
+    await ringOnce({ targetPerDay: 8 });
+    await settle(() => [1, 2].forEach(() => device.press(device.shown[0], 'Log one')));
+    await kill();
+    await pressLast('Log one');
+    await launch();
+    expect(countsInJune()).toEqual([1, 0, 0]);
+  });
+
+  test("each day's ring of one repeating reminder counts", async () => {
+    await ringOnce({ targetPerDay: 8 });
+    await pressLast('Log one');
+    await kill();
+    await waitUntil('06-02 08:02');
+    await pressLast('Log one');
+    await launch();
+    expect(countsInJune()).toEqual([1, 1, 0]);
+  });
+
+  test('the button leaves a finished habit as it is', async () => {
+    await ringOnce();
+    await settle(() => logCount('habit', '2026-06-01', 1));
+    await pressLast('Log one');
+    expect(countsInJune()).toEqual([1, 0, 0]);
+  });
+
+  test('the button of a deleted habit queues nothing', async () => {
+    await ringOnce();
+    await settle(() => deleteRecord('habit', 'habit'));
+    const { waiting } = useSynced.getState();
+    await pressLast('Log one');
+    expect(useSynced.getState().waiting).toBe(waiting);
+  });
+
+  test('a notification for two habits has no button', async () => {
+    await addHabit({ id: 'other', reminderTimes: ['08:01'] });
+    await ringOnce();
+    expect(() => device.press(device.shown[0], 'Log one')).toThrow('no "Log one" button');
+  });
+});
+
+test.each([
+  ['rung late, after midnight', '2026-06-03T00:35+01:00', '23:50', 'Europe/London', '2026-06-02'],
+  ['answered after flying west', '2026-06-02T22:00+01:00', '22:00', 'America/Los_Angeles', '2026-06-02'],
+  ['answered after flying east', '2026-06-02T22:00+01:00', '22:00', 'Asia/Tokyo', '2026-06-02'],
+  ['from a day that has not begun here', '2026-06-04T00:30+01:00', '00:30', 'America/New_York', '2026-06-03'],
+])('a reminder %s belongs to its own day, or to today at the latest', (name, rangAt, time, timeZone, date) => {
+  expect(reminderDate(Date.parse(rangAt), time, { today: '2026-06-03', timeZone })).toBe(date);
+});

@@ -1,0 +1,47 @@
+// How the daily message reaches the device. This is the local version: the device schedules the message
+// itself. A remote version would return its service's token, and no local notifications.
+import { EVERY_DAY, shiftDate, toDay, weekdayOf } from '@wellness/core/dates';
+import { newId } from '@/shared/device/ids';
+import { useClock } from '@/shared/hooks/useClock';
+import { editProfile, getProfile, readKept, writeKept } from '@/storage';
+import { MESSAGE_CHANNEL } from '../constants';
+import { messageTimeOf } from '../utils/times';
+import { messageOn, useDailyMessages } from './dailyMessages';
+import { onRing } from './notifier';
+
+const TOKEN = 'push-token';
+
+export const PushGateway = {
+  /** Resolves to this device's token, which the server is sent when it is first made. */
+  async register() {
+    const known = await readKept(TOKEN);
+    if (known || !getProfile()) return known;
+    const pushToken = `local:${newId()}`;
+    editProfile({ pushToken });
+    await writeKept(TOKEN, pushToken);
+    return pushToken;
+  },
+
+  /** Calls back when the message arrives while the app is open; returns the function that stops it. */
+  onMessage: (listener) => onRing((data) => data.kind === 'message' && listener()),
+
+  /** One weekly notification for each weekday, carrying the text of the next day on which it rings. */
+  localNotifications() {
+    const time = messageTimeOf(getProfile());
+    if (!time) return [];
+    const clock = useClock.getState();
+    const [hour, minute] = time.split(':').map(Number);
+    return EVERY_DAY.map((offset) => {
+      const date = shiftDate(clock.today, offset + (time > clock.time ? 0 : 1));
+      const weekday = weekdayOf(toDay(date)) + 1;
+      return {
+        id: `message-${weekday}`,
+        trigger: { type: 'weekly', weekday, hour, minute },
+        channel: MESSAGE_CHANNEL,
+        title: 'Your daily message',
+        body: messageOn(useDailyMessages.getState().messages, date) ?? "Open the app to read today's message.",
+        data: { kind: 'message', time },
+      };
+    });
+  },
+};
