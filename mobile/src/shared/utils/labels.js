@@ -1,4 +1,4 @@
-import { shiftDate, utcDate } from '@wellness/core/dates';
+import { shiftDate, calendarDate } from '@wellness/core/dates';
 import { localDate } from '@wellness/core/zones';
 import { format } from 'date-fns/format';
 import { uses24HourClock } from '../device/locale';
@@ -6,7 +6,7 @@ import { uses24HourClock } from '../device/locale';
 export const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 
 /** `pattern` is date-fns's. */
-export const dateLabel = (date, pattern = 'd MMM yyyy') => format(utcDate(date), pattern);
+export const dateLabel = (date, pattern = 'd MMM yyyy') => format(calendarDate(date), pattern);
 
 export const instantLabel = (instant, timeZone, pattern) => dateLabel(localDate(+new Date(instant), timeZone), pattern);
 

@@ -1,6 +1,7 @@
-import { shiftDate, utcDate, weekDates } from '@wellness/core/dates';
+import { calendarDate, shiftDate, weekDates } from '@wellness/core/dates';
 import { dayStatus } from '@wellness/core/habitRules';
 import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Pager, Tap, Txt } from '@/shared/components';
@@ -60,7 +61,7 @@ export function MonthCalendar({ habit }) {
   const { width } = useWindowDimensions();
   const [offset, setOffset] = useState(0);
   const [editing, setEditing] = useState(null);
-  const month = addMonths(utcDate(today), offset).toISOString().slice(0, 7);
+  const month = format(addMonths(calendarDate(today), offset), 'yyyy-MM');
   const weeks = weeksOf(`${month}-01`, weekStart);
 
   function setTotal(date, total) {
