@@ -1,7 +1,7 @@
 // Opens and closes one account's data on this device.
 import { api, ApiError } from '@/shared/api';
 import { newId } from '@/shared/device/ids';
-import { onOtherTabWrite } from '@/shared/device/otherTabs';
+import { oneTabAtATime, onOtherTabWrite } from '@/shared/device/otherTabs';
 import { currentAccount, setCurrentAccount } from './current';
 import { accountDisk } from './disk';
 import { exchange } from './exchange';
@@ -21,11 +21,15 @@ export async function openAccount(user) {
   function assertOpen() {
     if (currentAccount() !== account) throw new ApiError('cancelled', 'Signed out.');
   }
+  function post(body) {
+    assertOpen();
+    return api.post('/sync', body);
+  }
+  // Otherwise a slower tab could save an older answer over a newer one.
+  const alone = (job) => oneTabAtATime(`sync:${user.id}`, job);
+
   async function sync({ refresh }) {
-    await exchange(replica, (body) => {
-      assertOpen();
-      return api.post('/sync', body);
-    });
+    await alone(() => exchange(replica, post));
     assertOpen();
     await pushProfileEdits();
     if (refresh) await refreshProfile();
@@ -40,7 +44,7 @@ export async function openAccount(user) {
   const stopWatching = onOtherTabWrite((key) => {
     if (!isReplicaKey(disk.nameOf(key))) return;
     clearTimeout(reloadTimer);
-    reloadTimer = setTimeout(replica.load, OTHER_TAB_SETTLE_MS);
+    reloadTimer = setTimeout(() => alone(replica.load), OTHER_TAB_SETTLE_MS);
   });
   Object.assign(account, { syncNow: loop.now, syncSoon: loop.soon, stops: [loop.stop, stopWatching] });
   // With a copy on the device, painting it comes first.

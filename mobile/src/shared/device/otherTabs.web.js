@@ -4,3 +4,6 @@ export function onOtherTabWrite(listener) {
   window.addEventListener('storage', relay);
   return () => window.removeEventListener('storage', relay);
 }
+
+/** Browsers offer locks on https and localhost only, so on the LAN of `npm run phone` the job just runs. */
+export const oneTabAtATime = (name, job) => (navigator.locks ? navigator.locks.request(name, job) : job());
