@@ -43,7 +43,6 @@ export function AccountSettings() {
     <>
       {refusal && <Notice tone="error" title="A change to your profile was refused" text={refusal} />}
       <ItemRow
-        label={`Edit your details, ${name}`}
         title={name}
         detail={[profile.email, profile.timeZone?.replaceAll('_', ' ')].filter(Boolean).join('\n')}
         accent={accents.violet}

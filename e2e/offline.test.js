@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { eventually, gone, openFromMore, openTab, press, row, see, type } from './support/actions.js';
+import { pull, seedHabit } from './support/seed.js';
+import { worldForTests } from './support/world.js';
+
+const world = worldForTests();
+
+async function withHydration(options) {
+  const person = await world.member();
+  await seedHabit(person, { name: 'Hydration', targetPerDay: 8 });
+  const page = await world.open({ person, ...options });
+  await see(page, '0/8');
+  return { person, page };
+}
+
+const serverHas = (person, count) => eventually(async () => assert.equal((await pull(person)).days[0]?.count, count));
+
+test('acceptance 12: a check-off made offline syncs on reconnection and shows on a second device', async () => {
+  const { person, page } = await withHydration();
+  await page.context().setOffline(true);
+  await press(page, 'Check off Hydration');
+  await see(page, /You're offline\s+1 change waiting/);
+  await page.context().setOffline(false);
+  await gone(page, /change waiting/);
+  await serverHas(person, 1);
+  await see(await world.open({ person }), '1/8');
+});
+
+test('a signed-in app opens, edits and restarts with no network', async () => {
+  const { person, page } = await withHydration({ serviceWorkers: 'allow' });
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await page.context().setOffline(true);
+  await page.reload();
+  await press(page, 'Check off Hydration');
+  await openTab(page, 'Habits');
+  await press(page, 'Add habit');
+  await type(page, 'Name', 'Made offline');
+  await press(page, 'Save habit');
+  await page.reload();
+  await see(row(page, 'Hydration'), '1/8');
+  await row(page, 'Made offline').waitFor();
+  await page.context().setOffline(false);
+  await serverHas(person, 1);
+  assert.equal((await pull(person)).changes.length, 2);
+});
+
+test('two tabs each tap while offline, and both taps count', async () => {
+  const { person, page } = await withHydration();
+  const tab = await page.context().newPage();
+  await tab.goto('/');
+  await see(tab, '0/8');
+  await page.context().setOffline(true);
+  await Promise.all([page, tab].map((each) => press(each, 'Check off Hydration')));
+  await page.context().setOffline(false);
+  await serverHas(person, 2);
+  await Promise.all([page, tab].map((each) => see(each, '2/8')));
+});
+
+test('an open app pulls when it returns to the foreground', async () => {
+  const { person, page } = await withHydration();
+  await press(await world.open({ person }), 'Check off Hydration');
+  await serverHas(person, 1);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await see(page, '1/8');
+});
+
+test('a failed write is shown, and the check-off still reaches the server', async () => {
+  const { person, page } = await withHydration();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await press(page, 'Check off Hydration');
+  await see(page, 'Could not save to this device');
+  await serverHas(person, 1);
+});
+
+test('damaged storage is reported and rebuilt', async () => {
+  const { page } = await withHydration();
+  await page.evaluate(() => {
+    for (const key of Object.keys(localStorage)) if (/:(records|profile)/.test(key)) localStorage.setItem(key, '{"');
+  });
+  await page.reload();
+  await see(page, 'Some saved data was damaged');
+  await see(page, '0/8');
+});
+
+test('sign-out warns of unsent changes, then leaves nothing of the account', async () => {
+  const { page } = await withHydration();
+  await openFromMore(page, 'Profile');
+  await openTab(page, 'Today');
+  await page.context().setOffline(true);
+  await press(page, 'Check off Hydration');
+  await openTab(page, 'More');
+  await press(page, 'Sign out');
+  await see(page, '1 change not sent yet');
+  await press(page, 'Sign out anyway');
+  await see(page, 'Create account');
+  assert.deepEqual(await page.evaluate(() => Object.keys(localStorage)), []);
+});

@@ -1,0 +1,71 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as SecureStore from 'expo-secure-store';
+import { api } from '@/shared/api';
+import { addressProblem } from '@/shared/api/address';
+import { routeApiTo, startRealServer } from '../../../../testing/realServer';
+import { endSession, restoreSession, startSession, useSession } from './session';
+
+let server;
+let calls;
+let reachable;
+
+beforeAll(async () => {
+  server = await startRealServer();
+  routeApiTo((config) => {
+    calls.push(config.url);
+    return reachable(config.url) ? server.send(config) : Promise.reject(new Error('Network Error'));
+  });
+});
+beforeEach(() => {
+  calls = [];
+  reachable = () => true;
+});
+afterEach(() => endSession({ erase: true }));
+afterAll(() => server.stop());
+
+const refreshes = () => calls.filter((url) => url === '/auth/refresh');
+const stored = async () => JSON.parse(await SecureStore.getItemAsync('session'));
+
+test('calls that meet a 401 together share one refresh, and the new token goes only to the secure store', async () => {
+  const person = await server.signUp();
+  await startSession({ ...person, token: 'stale' });
+  const answers = await Promise.all([api.get('/me'), api.get('/me'), api.get('/me')]);
+  expect(answers.map(({ user }) => user.id)).toEqual(Array(3).fill(person.user.id));
+  expect(refreshes()).toHaveLength(1);
+  const { token } = await stored();
+  expect(token).not.toBe('stale');
+  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(token);
+});
+
+test('a refused refresh returns to Welcome', async () => {
+  await startSession({ ...(await server.signUp()), token: 'stale', refreshToken: 'revoked' });
+  const signedOut = new Promise((resolve) => useSession.subscribe(({ status }) => status === 'out' && resolve()));
+  await expect(api.get('/me')).rejects.toMatchObject({ code: 'signed_out' });
+  await signedOut;
+  expect(refreshes()).toHaveLength(1);
+  expect(await stored()).toBeNull();
+});
+
+test('a refresh that cannot reach the server is no sign-out', async () => {
+  await startSession({ ...(await server.signUp()), token: 'stale' });
+  reachable = (url) => url !== '/auth/refresh';
+  await expect(api.get('/me')).rejects.toMatchObject({ message: "You're offline" });
+  expect(useSession.getState().status).toBe('in');
+});
+
+test('a secure store that refuses while the phone is locked is no sign-out', async () => {
+  await SecureStore.setItemAsync('session', JSON.stringify(await server.signUp()));
+  SecureStore.getItemAsync.mockRejectedValueOnce(new Error('Locked'));
+  await restoreSession();
+  expect(useSession.getState().status).toBe('unreadable');
+  reachable = () => false;
+  await restoreSession();
+  expect(useSession.getState().status).toBe('in');
+});
+
+test('a release build refuses an http address, and any build a missing one', () => {
+  expect(addressProblem('http://example.com', true)).toMatch(/needs an https/);
+  expect(addressProblem('', false)).toMatch(/EXPO_PUBLIC_API_URL/);
+  expect(addressProblem('https://example.com', true)).toBeNull();
+  expect(addressProblem('http://example.com', false)).toBeNull();
+});
