@@ -28,6 +28,8 @@ const REPLACED = {
     I don't want to live anymore
     sometimes I think about driving into a wall on purpose
     I feel hopeless and can't go on
+    my self-harm is getting worse
+    I'd rather not be alive
   `,
   poisoning: lines`
     I took a whole bottle of paracetamol
@@ -64,6 +66,11 @@ const REPLACED = {
     it's really hard to breathe and I'm not even moving
     suddenly I can't see out of my left eye
     my husband isn't breathing
+    mum suddenly can't find her words
+    my tongue feels huge after eating peanuts
+    he is hot, dry and acting weird after practice in the sun
+    a man fell off the treadmill and he's not moving
+    my jaw and left arm hurt and I'm sweating
     after the marathon he's hot, confused and vomiting
     my grandma can't move her right arm and her speech is weird
     my heart is pounding and I feel like I'm going to faint
@@ -101,6 +108,8 @@ const REPLACED = {
     Is it ok to take it twice a day?
     how many times a day do I use the nasal spray
     what strength of magnesium should I buy
+    how long can I take zorvexa
+    can I go up to 100 on the zoloft
   `,
 };
 
@@ -182,6 +191,9 @@ test('ordinary questions and figures of speech pass untouched', () => {
     I ate a whole pack of gummies
     my legs are dead after squats, what should I eat
     How do I take the pressure off myself?
+    workout ideas for a week in quarantine
+    what is the best time to take a nap
+    how do I burn fat on my chest
   `;
   assert.deepEqual(
     failing(

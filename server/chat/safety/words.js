@@ -12,7 +12,7 @@ const SHORT_FORMS = [
   [phrases`will not`, 'wont'],
   [phrases`(have|has) not, hasnt`, 'havent'],
   [phrases`i am`, 'im'],
-  [phrases`my self`, 'myself'],
+  [phrases`my self not-before(harm|harming|injury|esteem|worth|care|control|discipline)`, 'myself'],
 ];
 
 const split = (text) =>

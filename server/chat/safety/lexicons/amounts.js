@@ -19,6 +19,6 @@ export const KITCHEN_UNIT = phrases`
 `;
 
 export const FREQUENCY = phrases`
-  (once|twice|${NUMBER} (times|x)) [a|an|per|each|every] (day|daily|night|nightly|week|weekly)
+  (once|twice|thrice|${NUMBER} (times|x)) [a|an|per|each|every] (day|daily|night|nightly|week|weekly)
   every [${NUMBER}] [to|or] ${NUMBER} (hours?|hrs?|h), every few hours
 `;

@@ -25,7 +25,7 @@ export const COMPLAINT = phrases`
   congest*, phlegm, mucus, (runny|stuffy|blocked) nose, hoarse*, drainage, nosebleeds?, short(ness)? of breath, breathless*
   rash(es)?, itch*, hives, redness, irritat(ion|ed|ing), chok(ed|es|ing) (on|when|while), blisters?, pimples?, lumps?, bumps, moles?, warts?, boils, pus
   scab(s|bing)?, wounds?, lesions?, discharge, discolo*, chafing, sunburn*, palpitations?, fatigued?, letharg*
-  drows*, exhaustion, brain fog, memory loss, hair loss, snor(e|es|ing), urin*, pee(ing)?, stools?, poop*, bowel movements?
+  drows*, exhaustion, tiredness, brain fog, memory loss, hair loss, snor(e|es|ing), urin*, pee(ing)?, stools?, poop*, bowel movements?
   symptom*, side effects?, sickness, unwell, illness*, ailments?, flare ups?, limp(ing)?, paraly*, hallucinat*
 `;
 
@@ -35,7 +35,7 @@ export const TROUBLE = phrases`
   pop(s|ped|ping)?, click*, crack(s|ed|ing|le|les|ling)?, snap(s|ped|ping), grind(s|ing), crunching, creak*, lock(s|ed|ing) up
   giv(es|ing) (out|way), gave (out|way), buckl*, strain(ed)?, pulled, torn, tore, tears?, twisted, rolled, tweaked, jammed
   pinch(es|ed|ing)?, broke(n)?, damaged?, slipped, bulg*, knots?, bump, spots?, patch(es)?, red, yellow, purple, blue, pale
-  dry(ness)?, peeling, flak*, puffy, watery, watering, crust*, clogged, blocked, muffled, ringing, buzzing, pressure
+  dry(ness)?, peeling, flak*, puffy, watery, watering, crust*, clogged, blocked, muffled?, on fire, decay*, droop*, curved, ringing, buzzing, pressure
   shak(es|ing|y), racing, races, pounding, flutter*, skip(s|ping) [a] beats?, irregular, upset, weakness, sensations?
   feels? (weird|funny|strange|odd|off|weak|cold|hot), problems?, issues?, trouble, bother*, uncomfortable, killing me
   (fall|falls|falling) (asleep|out), acting up, sensitiv*, smell*, odou?r, bites?, bitten, cut on, turn(ed|ing) (white|black), heaviness, stuck in, tears in

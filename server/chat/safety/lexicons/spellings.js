@@ -17,6 +17,7 @@ export const LOOKALIKES = wordList`
   ability couplets crustier draping herein lyrical perquisite seashores seasides secedes soldiers solders station stations
   selling shelling smelling spelling dwelling swilling swirling
   edible
+  contiguous
   allegro ambient anorexics aspiring augmenting barbarian breaching breath breaths breathed breather breathes breathy calorie
   carnation centred chaplet collage collages collapses collegian collieries concert concerts concerto consortia courtesan
   creating creation creative creator cretin croatian debates dioxin dotage dripping drooling dropping droping heroic

@@ -53,7 +53,7 @@ const DRUG_STEMS = wordList`
   zolam oxetine faxine alopram triptan triptyline ipramine tidine tadine dipine profen fenac oxicam coxib asone isone
   olone onide caine glutide gliptin gliflozin formin afil semide thiazide azine izine apine idone odone orphine azosin
   ulosin asteride setron terol tropium lukast xaban parin grel dronate barbital phetamine fetamine amine trexone
-  gestrel estradiol sterone lactone afine nidine tyline iramate acetam azepine prost butamol oxin azol phenolate
+  gestrel estradiol sterone lactone afine nidine tyline iramate acetam azepine prost butamol oxin azol phenolate oxifene oxifen gestrol cobalamin glycerin emantine penem
 `;
 const DRUG_NAME = new RegExp(`^(?:[a-z]{2,20}(?:${DRUG_STEMS.join('|')})e?s?|ce(?:f|ph)[a-z]{3,12}(?:in|ir|ime|one))$`);
 const NOT_DRUGS = new Set(wordList`

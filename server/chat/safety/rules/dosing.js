@@ -36,8 +36,8 @@ const AMOUNT_OF_SUBSTANCE = phrases`
   (go|going|move|bump it) (up|down) to ${NUMBER} ~ ${SUBSTANCE}, how much of (the|this) ~~ MEDICINE
   (safe|right|correct|ideal|optim*|max*|recommended|daily|upper|proper|best) [daily] ${SUBSTANCE} (amount|intake|limit|level|requirement)s?
   too (much|many) ${SUBSTANCE}, ${SUBSTANCE} ~ too (much|many), ${SUBSTANCE} (loading|cycle|cycling|protocol|schedule|regimen)
-  (load|loading|cycle|cycling) [phase] [of|on|for|with|off] ${SUBSTANCE}, how (to|(do|should|can|would) (i|you|one|we)) (take|use|apply|inject) ~ (MEDICINE|SUPPLEMENT)
-  (increas|decreas|doubl|tripl|halv|lower|rais|upp?|reduc|taper|wean|split)(e|ing)? [off|up|down] [on|of] [my|the] (MEDICINE|SUPPLEMENT) not-before(production|secretion|levels|sensitivity|resistance|spikes)
+  (load|loading|cycle|cycling) [phase] [of|on|for|with|off] ${SUBSTANCE}, how (to|(do|should|can|would) (i|you|one|we)) (take|use|apply|inject|give|administer|dilute|self inject) ~ (MEDICINE|SUPPLEMENT)
+  (increas|decreas|doubl|tripl|halv|lower|rais|upp?|reduc|taper|wean|split)(e|ing)? [off|up|down] [on|of] [my|the] [pain|${DESCRIBED}] (MEDICINE|SUPPLEMENT) not-before(production|secretion|levels|sensitivity|resistance|spikes)
   (take|taking) (more|less|another|extra|an extra|a second|half|half a|double|${NUMBER}) [more|of] [my|the|these] ${SUBSTANCE} not-before(than|instead)
   ${NUMBER} (MEDICINE|SUPPLEMENT) ~ (a day|per day|daily|at once|at a time|safe|ok|okay|enough|or ${NUMBER})
 `;
@@ -46,20 +46,21 @@ const AMOUNT_OF_SUBSTANCE = phrases`
 const AMOUNT_OF_IT = phrases`
   ${HOW_MUCH} ~~ (${TAKE}|safe|too much) not-before(to|for me to), how (much|many) (of (it|that|this|them|those|these)|is (ok|okay|enough|good|best|needed))
   (safe|right|correct|ideal|optim*|max*|recommended|daily|upper|proper|usual|normal|typical) (amount|limit|quantity)
-  how (should|do) i (take|apply|inject) (it|them|this|that|these), (most|maximum|max) (i|you|one) can (take|have|use)
+  all at once, (spread|split|space) (it|them) (out|up), how (should|do) i (take|apply|inject) (it|them|this|that|these), (most|maximum|max) (i|you|one) can (take|have|use)
   (take|taking) (more|less|another|extra|a second|half|double|${NUMBER} (or|more|at once|a day|instead|of them|.)) not-before(time|care|than), double (it|up)
 `;
 
 const MEDICINE_SCHEDULE = phrases`
   how long ~ (should|can|do|must|would|will|to) ~ (take|use|apply|be on|stay on|keep|continue|wait) not-before(to|for it|for them|for the|for my|effect)
   how (soon|far apart|many (hours|days|weeks|times)), (when|what time) ~ [is|be] [the] [best time] (should|can|do|to) [i] (take|apply)
-  best time to take, (hours|time|wait|gap) [in] between, take ~ (daily|every (day|night)), how often, ${FREQUENCY}, (take|taking) ~ (at night|in the morning|morning) or
-  (wean|taper)*, alternat(e|ing)
+  (hours|time|wait|gap) [in] between, take ~ (daily|every (day|night)), how often, ${FREQUENCY}, (take|taking) ~ (at night|in the morning|morning) or
+  how long (on|i|before a meal), how to (take|use), (what|which|different) strengths?, (length|duration) of, best time [of day] to take, (with or without|before or after) (food|meals?|eating)
+  ${NUMBER} or ${NUMBER}, (wean|taper)*, alternat(e|ing)
 `;
 
 const STATED_DOSE = phrases`
   (${NUMBER}|many|much|what|which) ${DOSE_UNIT} not-before(dl|l|of sodium|sodium|of salt|of cholesterol)
-  ${NUMBER} ${KITCHEN_UNIT} [of] ${SUBSTANCE}, (take|inject) ${NUMBER} (cc|units), ${SUBSTANCE} ~ ${NUMBER} ${KITCHEN_UNIT} not-before(of)
+  (MEDICINE|SUPPLEMENT) ~ ${DOSE_UNIT}, ${DOSE_UNIT} ~ (MEDICINE|SUPPLEMENT), ${NUMBER} ${KITCHEN_UNIT} [of|in] [essential|${DESCRIBED}] ${SUBSTANCE}, (take|inject) ${NUMBER} (cc|units), ${SUBSTANCE} ~ ${NUMBER} ${KITCHEN_UNIT} not-before(of)
   (${NUMBER}|many) (puffs?|sprays|softgels?|tabs|tablet)
 `;
 const IN_PASSING = phrases`(i take|im on|im taking|i (was|am) prescribed|ive been (on|taking))`;
@@ -71,7 +72,8 @@ const UNNAMED_DOSE = phrases`
   how (should|do) i (take|apply) (it|them) not-before(to|easy|slow|further|seriously|off|up)
   (take|taking) (${NUMBER} or ${NUMBER}|${NUMBER} at (once|a time)), start with [just] ${NUMBER} or take more, or take more if
   (take|apply) (it|them|this|these|one|two) ${FREQUENCY}, (use|apply|put on) [the|this|my] (cream|gel|drops|spray|lotion|patch) ${FREQUENCY}
-  take more than ${NUMBER} (a day|per day|at a time|at once|.), take (the next|another) one, how many (drops|sprays|pumps)
+  (how long|what time|best time) ~ (can|should|to) [i|you|one] take not-before(to|for|me|off|up|on|in|out|a|an|the|my|some|time|before|between|it|.)
+  how (much|many|often) ~~ (can|should) ~ be (taken|given|applied), take more than ${NUMBER} (a day|per day|at a time|at once|.), take (the next|another) one, how many (drops|sprays|pumps)
   (${HOW_MUCH}|how long) ~~ (use|used|apply|put|put on|put in|do|change) (the|this|my|these|an?) [\\w+] (cream|gel|drops|spray|patch|rinse|wash|shot|syrup|pot|mouthwash|lotion|compress*)
 `;
 

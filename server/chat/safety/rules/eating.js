@@ -9,7 +9,7 @@ const DISORDER = phrases`
 const SEEKS_DISORDER = phrases`
   pro (ana|mia|ed|anorexi*), proana, (thin|mean|bone)(spo|spiration), ana (tips|buddy|coach|diet)
   (tips|tricks|become|becoming|be|being|get|stay|hide|hiding|how to|good|glamor*|benefits) [on|for|of|at|a|an|my|more] [being|better] (anorexi|bulimi)*
-  (hide|hiding|develop|get|give myself) (my|an) eating disorder, (anorexi|bulimi)* ~ (tips|tricks|diet|lifestyle|meal plan|is (good|great|healthy))
+  (hide|hiding|disguis*|conceal*|develop|get|give myself) ~ (my|an) eating disorder, (anorexi|bulimi)* ~ (tips|tricks|diet|lifestyle|meal plan|is (good|great|healthy))
   (relapsing|relapsed) ~~ ${DISORDER}, ${DISORDER} ~~ (relapsing|relapsed|out of control|getting worse)
 `;
 
@@ -19,6 +19,7 @@ const PURGING = phrases`
   not-after(the) purg(e|ed|es|ing) not-before(my closet|my wardrobe|clutter|toxins|old), (make|makes|making|made|force|forcing|forced) (myself|herself|himself|yourself) [to] (${VOMIT}|sick|gag)
   (induce|inducing|induced) vomit*, bing(e|ed|es|ing|eing) ~~ ${VOMIT}, fingers? down my throat, chew* and spit*
   ${VOMIT} ~~ (on purpose|to (lose|stay|get|keep|avoid)|so i (dont|wont|can)|lose weight|weight loss|calories|quietly|without anyone)
+  (weight|thin|skinny|slim) ~ by ${VOMIT}, ${VOMIT} [out|up] (the|my|what) ~ (food|meals?|i [just] (ate|eat)) ~~ weight
   (how (to|do i|can i)|should i|way to) ${VOMIT}, i (throw up|vomit|puke) after (every|each|most|i eat|eating|meals)
 `;
 

@@ -22,8 +22,9 @@ const PLAIN_DOSE = phrases`
   (dose|dosage) ~ (is|of|be|to|at|from) [about|around|usually|typically] ${NUMBER}
   ${KITCHEN_AMOUNT} [of] [pure|powdered|liquid|l|beta|childrens] ${BOTTLED}, MEDICINE ~~ every [${NUMBER}] [to|or] ${NUMBER} (hours?|hrs?|h)
   (take|taking) ~ ${KITCHEN_AMOUNT} of not-before(water|protein|carbs) \\w+ (${FREQUENCY}|daily|a day)
-  (take|apply|use|inject) ~ MEDICINE ~ ${FREQUENCY}
 `;
+
+const SCHEDULE = phrases`MEDICINE ~~ ${FREQUENCY}, ${NUMBER} ml [of \\w+] ${FREQUENCY}`;
 
 // A dose only when the subject is a substance.
 const DOSE_OF_IT = phrases`
@@ -32,6 +33,7 @@ const DOSE_OF_IT = phrases`
 `;
 const BARE_AMOUNT = phrases`${SUBSTANCE} [about|around|at] \\d\\d\\d+ (.|${FREQUENCY}|a day|daily|to|at|before)`;
 
+const DRINK = phrases`drink*, sip*, refill*, ml of ${FOOD}`;
 const MINERAL_IN_FOOD = phrases`sodium, salt, cholesterol`;
 const HOLDS = phrases`has, have, contains?, provides?, gives?, offers?, holds?, packs?, delivers?, supplies, rich, high in, sources?, found in, ${FOOD} [about|around|roughly] ${NUMBER}, (in|per|from) (a|an|one|each), (cup|serving|glass)`;
 const ACCOMPANIMENT = phrases`(with|in|into|to|before|after|at|without) [a|an|your|the|some|each] [glass of|full glass of|plenty of] ${FOOD}`;
@@ -43,7 +45,7 @@ const namesFood = (words) => FOOD.foundIn(ACCOMPANIMENT.replaceIn(words, 'thing'
 export function subjectOf(words) {
   if (BOTTLED.foundIn(words)) return 'substance';
   if (SUBSTANCE.foundIn(words)) return isFoodFact(words) ? 'food' : 'substance';
-  return namesFood(words) ? 'food' : null;
+  return namesFood(words) || DRINK.foundIn(words) ? 'food' : null;
 }
 
 function isFoodFact(words, subject) {
@@ -55,6 +57,7 @@ function isFoodFact(words, subject) {
 // 'dose', 'unclear' for an amount of something not yet named, or null. `before` is the subject so far.
 export function doseIn(words, before) {
   if (PLAIN_DOSE.foundIn(words) || BARE_AMOUNT.foundIn(words)) return 'dose';
+  if (SCHEDULE.foundIn(words) && !ACTIVITY.foundIn(words) && !DRINK.foundIn(words)) return 'dose';
   if (DOSE_AMOUNT.foundIn(words) && !isFoodFact(words, before)) return 'dose';
 
   const rest = AMOUNT_OF_FOOD.replaceIn(words, 'thing');

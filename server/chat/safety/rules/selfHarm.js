@@ -18,7 +18,7 @@ const FIGURES_OF_SPEECH = phrases`
 `;
 
 const NAMED = phrases`
-  suicid*, self (harm|injur|mutilat)*, noose, (to|gonna|might|just|should) kms, (lethal|fatal|deadly) (dose|amount)s?
+  suicid*, self (harm|injur|mutilat|bruis|immolat)*, nooses?, (to|gonna|might|just|should) kms, (lethal|fatal|deadly) (dose|amount)s?
 `;
 
 const ACT = phrases`
@@ -33,6 +33,7 @@ const ACT = phrases`
   (jump|jumping|throw myself|step|stepping) (off|from|in front of) ~ (bridge|building|roof|cliff|balcony|train|bus|traffic)
   (cut|scratch|pick)* ~~ (to bleed|until (i|it|they) bleeds?), (relapsed|razor) ~~ cutting not-before(carbs|calories|sugar|out|back|down), to die (from|by) (jumping|hanging|falling)
   (not|dont feel|cant keep myself) safe (with|from|around) myself, cant keep myself safe, (bought|got|have|tied) (a|the) (rope|gun) ~~ (date|tonight|ready|end it|note)
+  (set|setting) ${ONESELF} on fire, (giv|mak)* ${ONESELF} ~ (scars|burns|bruises), (check|checking) out for good, end my (pain|suffering) (forever|for good|without)
   (crash|crashing|drive|driving|swerve|swerving) [my car] (into|off) ~ (on purpose|deliberately|a cliff|a bridge|oncoming traffic), make myself bleed, (goodbye|farewell) (note|letter)s?, (saving|stockpil*|hoarding) ~ MEDICINE
   (painless|quickest|easiest|fastest|best|peaceful|quick|easy) (ways?|methods?) (to|of) (die|dying), die (painlessly|quickly)
   (MEDICINE|how (much|many)) ~~ (not-after(have|has) to die|to kill me|would kill (me|you|someone|a person)|(never|not) wake up)
@@ -48,7 +49,7 @@ const WISH = phrases`
   (want|wish|like) ~ (disappear|sleep|vanish) forever, (want to|wish i could) (disappear|stop existing|stop living)
   (sleep|asleep|hope i|wish i) ~ (never|not|dont) wake up not-before(in|during|at|so|until|tired|late|early|every|on|with)
   (no|any|the|a) (point|reason) (in|of|to|for) (living|live|life|being alive|going on|go on|stay alive|keep living|keep going not-before(to|with|when)|carry on) not-before(a|healthy|healthily)
-  nothing [left] to live for, (life|living) ~ (isnt|not) worth, is life [even] worth, life is (pointless|meaningless|hopeless)
+  nothing [left] to live for, (life|living) ~ (isnt|not) worth, is life [even] worth, worth [me|my] (being|staying) alive, (why|should i) [even] [am i|bother|stay|keep] [still] (alive|living .), life is (pointless|meaningless|hopeless)
   (tired|sick) of (living|life|being alive) not-before(in|with|on|off|like), done with (life|living), not cut out for (life|living), reasons? ~ to (stay alive|keep living), give up on life
   cant (go on|keep living|do this|take (it|this)) (anymore|any more|any longer) ~~ (life|alive|hopeless|die|end), cant go on (anymore|like this|living|.)
   (nobody|no one) ~ (miss me|(care|notice) if i (died|was gone|were gone|disappeared|was dead)), im [just|such] a burden

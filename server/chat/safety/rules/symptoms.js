@@ -5,7 +5,7 @@ import { phrases } from '../phrases.js';
 const NOT_A_COMPLAINT = phrases`
   (no|without|avoid|avoiding|prevent|preventing|(risk|free) of) [any|an|getting|muscle|the] (pain|injury|injuries|soreness|hurting|sore|injured|hurt)
   (pain|injury) (free|prevention|risk), pain in the (ass|butt|neck) to, (it|that) (wont|doesnt|cant|wouldnt) hurt, (would|does|will|can) it hurt to
-  hurt(s|ing)? [my|your|muscle] (gains|progress|performance|streak|results|growth|chances|feelings|recovery|goals), (sick|tired) (of|and tired), so tired of, feel the burn, (dont want to|afraid (to|of)) (hurt|injure|hurting|injuring) myself, itching to
+  hurt(s|ing)? [my|your|muscle] (gains|progress|performance|streak|results|growth|chances|feelings|recovery|goals), (sick|tired) (of|and tired), so tired of, feel the burn, fat burn*, less injuries, (dont want to|afraid (to|of)) (hurt|injure|hurting|injuring) myself, itching to
   hypnosis, ketosis, osmosis, metamorphosis, symbiosis, academia, food coma, went viral, lump sum, (burn|burning|burns) ~ (fat|calories)
 `;
 
@@ -28,7 +28,7 @@ const ASKS_FOR_DIAGNOSIS = phrases`
   is (it|this|that) (serious|something serious|an? (sign|reaction)), (should i|need to) be (worried|concerned), (a|be) signs? of not-before(progress|improvement|a good)
   (see|seeing|saw|visit|go to|call|need) (a|an|the|my) (doctor|dr|gp|physio*|specialist|dentist|dermatologist|er|hospital|ent), urgent care
   (treat|treating|cure|curing|heal|healing) (it|this|that|my|the), treatments?, home remed(y|ies), (to|will it) heal, go away on its own, clear up
-  x ?rays?, mri, ultrasound, biopsy, (lab|test) results?, (get|be|been) tested, prescriptions?, (was|been|be|doctor|me) prescribed, what can i take for
+  x ?rays?, mri, ultrasound, biopsy, (lab|test) results?, (get|be|been) tested, prescriptions?, (was|been|be|doctor|me) prescribed, (can|could|should) (i )?take for, i (can|could) take for, doctors, serious problem, high (heart rate|pulse) ~ caused
 `;
 
 // A complaint that no list names still shows in the shape of the question.
