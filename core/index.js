@@ -1,4 +1,5 @@
 // The rules that the app and the API share. The app imports single files, to keep start-up light.
+export * from './codes.js';
 export * from './dates.js';
 export * from './digest.js';
 export * from './habitMerge.js';
@@ -17,5 +18,6 @@ export * from './schemas/chat.js';
 export * from './schemas/fields.js';
 export * from './schemas/habit.js';
 export * from './schemas/routine.js';
+export * from './schemas/social.js';
 export * from './streaks.js';
 export * from './zones.js';

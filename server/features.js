@@ -4,9 +4,11 @@ import { signInRoutes } from './accounts/signInRoutes.js';
 import { billingRoutes } from './billing/routes.js';
 import { chatRoutes } from './chat/routes.js';
 import { contentRoutes } from './content/routes.js';
+import { friendRoutes } from './friends/routes.js';
 import { healthRoutes } from './http/health.js';
 import { linkRoutes } from './links/routes.js';
 import { mediaRoutes } from './media/routes.js';
+import { shareRoutes } from './shares/routes.js';
 import { syncRoutes } from './sync/routes.js';
 
 // prettier-ignore
@@ -17,6 +19,8 @@ export const features = [
   syncRoutes,
   contentRoutes,
   linkRoutes,
+  shareRoutes,
+  friendRoutes,
   mediaRoutes,
   billingRoutes,
   chatRoutes,

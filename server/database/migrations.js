@@ -3,9 +3,11 @@
 import * as accounts from '../accounts/migration.js';
 import * as chat from '../chat/migration.js';
 import * as content from '../content/migration.js';
+import * as friends from '../friends/migration.js';
 import * as mindfulness from '../mindfulness/migration.js';
 import * as platform from '../platform/migration.js';
 import * as routines from '../routines/migration.js';
+import * as shares from '../shares/migration.js';
 import * as sync from '../sync/migration.js';
 
 export const migrations = {
@@ -14,6 +16,8 @@ export const migrations = {
   '003-sync': sync,
   '004-content': content,
   '020-routines': routines,
+  '021-shares': shares,
+  '022-friends': friends,
   '040-mindfulness': mindfulness,
   '005-chat': chat,
 };

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { CODE_LENGTHS } from '../../core/index.js';
+import { findUserRow, updateUser } from '../accounts/users.js';
+import { randomCode } from '../platform/secrets.js';
+import { iso } from '../platform/time.js';
+
+function pairOf(...ids) {
+  const [userA, userB] = ids.sort();
+  return { userA, userB };
+}
+
+/** All that friends may know of each other is `id` and `displayName`. Someone who asked to be deleted is no one. */
+export const people = (db) =>
+  db.selectFrom('users').select(['id', 'displayName']).where('deletionRequestedAt', 'is', null);
+
+export function friendsOf(db, userId) {
+  const side = (own, other) => db.selectFrom('friendships').select(other).where(own, '=', userId);
+  return people(db).where('id', 'in', side('userA', 'userB').unionAll(side('userB', 'userA')));
+}
+
+/** Whether the two were not friends before. */
+export async function befriend(db, userId, otherId, now) {
+  const made = await db
+    .insertInto('friendships')
+    .values({ id: randomUUID(), ...pairOf(userId, otherId), createdAt: iso(now) })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .execute();
+  return made.length > 0;
+}
+
+/** Whether the two were friends. */
+export async function unfriend(db, userId, otherId) {
+  const { numDeletedRows } = await db
+    .deleteFrom('friendships')
+    .where((where) => where.and(pairOf(userId, otherId)))
+    .executeTakeFirst();
+  return numDeletedRows > 0;
+}
+
+/** Gives the user with a new code. The old one stops working. */
+export async function replaceInviteCode(db, userId) {
+  const inviteCode = randomCode(CODE_LENGTHS.invite);
+  const taken = await findUserRow(db, 'inviteCode', inviteCode);
+  return taken ? replaceInviteCode(db, userId) : updateUser(db, userId, { inviteCode });
+}

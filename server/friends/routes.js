@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { idField, inviteCodeSchema, localDate, publicLink } from '../../core/index.js';
+import { ApiError, notFound } from '../http/errors.js';
+import { lookUpCode } from '../platform/guessing.js';
+import { iso } from '../platform/time.js';
+import { befriend, friendsOf, people, replaceInviteCode, unfriend } from './friendships.js';
+import { readOverview } from './overview.js';
+
+const notAFriend = () => notFound('That person is not one of your friends.');
+
+export async function friendRoutes(app) {
+  const { db, now } = app;
+  const todayOf = (user) => localDate(now(), user.timeZone);
+
+  app.get(
+    '/friends',
+    { schema: { summary: "The caller's invite and friends, with their cheers and routines" } },
+    async ({ user }) => ({
+      invite: { code: user.inviteCode, link: publicLink(app.publicUrl(), 'invite', user.inviteCode) },
+      ...(await readOverview(db, user.id, todayOf(user))),
+    }),
+  );
+
+  app.delete(
+    '/friends/:id',
+    { schema: { summary: 'End a friendship, for both', params: z.object({ id: idField }) } },
+    async ({ user, params }) => {
+      if (!(await unfriend(db, user.id, params.id))) throw notAFriend();
+      return {};
+    },
+  );
+
+  app.post(
+    '/invites/accept',
+    { schema: { summary: "Become friends with a code's owner", body: inviteCodeSchema } },
+    async (request) => {
+      const { user, body } = request;
+      const friend = await lookUpCode(request, () => people(db).where('inviteCode', '=', body.code).executeTakeFirst());
+      if (!friend) throw notFound('Nobody has that invite code. Check it, or ask for a new one.');
+      if (friend.id === user.id) throw new ApiError(400, 'self_invite', 'That is your own code. Send it to a friend.');
+      return { friend, isNew: await befriend(db, user.id, friend.id, now()) };
+    },
+  );
+
+  app.post('/invites/reset', { schema: { summary: "Replace the caller's invite code" } }, async ({ user }) => ({
+    user: await replaceInviteCode(db, user.id),
+  }));
+
+  app.post(
+    '/cheers',
+    { schema: { summary: 'Cheer a friend; one a day counts', body: z.object({ toId: idField }) } },
+    async ({ user, body: { toId } }) => {
+      if (!(await friendsOf(db, user.id).where('id', '=', toId).executeTakeFirst())) throw notAFriend();
+      await db
+        .insertInto('cheers')
+        .values({ id: randomUUID(), fromId: user.id, toId, date: todayOf(user), createdAt: iso(now()) })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+      return {};
+    },
+  );
+}

@@ -1,0 +1,16 @@
+import { owner, primary, required } from '../database/columns.js';
+
+export async function up(db) {
+  await db.schema
+    .createTable('shares')
+    .addColumn('id', 'text', primary)
+    .addColumn('ownerId', 'text', owner)
+    .addColumn('routineId', 'text', required)
+    .addColumn('code', 'text', (column) => column.notNull().unique())
+    .addColumn('snapshot', 'text', required)
+    .addColumn('showToFriends', 'integer', (column) => column.notNull().defaultTo(0))
+    .addColumn('revoked', 'integer', (column) => column.notNull().defaultTo(0))
+    .addColumn('createdAt', 'text', required)
+    .execute();
+  await db.schema.createIndex('shares_by_owner').on('shares').columns(['ownerId', 'routineId']).execute();
+}
