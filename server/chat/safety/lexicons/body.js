@@ -3,7 +3,7 @@ import { phrases } from '../phrases.js';
 
 export const BODY_PART = phrases`
   head, scalp, face, forehead, temples?, eyes?, eyelids?, vision, ears?, hearing, nose, nostrils?, sinus(es)?, mouth, lips?
-  tongue, gums?, tooth, teeth, jaw, throat, tonsils?, voice, neck, shoulders?, (collar|shin|tail|hip) ?bones?, scapula*
+  tongue, gums?, tooth, teeth, jaw, throat, tonsils?, voice, neck, shoulders?, (collar|shin|tail|hip) ?bones?, clavicle, skull, cheeks?, scapula*
   arms?, armpits?, forearms?, elbows?, wrists?, hands?, palms?, fingers?, thumbs?, knuckles?, (finger|toe)?nails?, chest
   breasts?, nipples?, ribs?, ribcage, sternum, heart, lungs?, (my|lower|upper|mid|low|his|her|bad) back, spine, discs?
   stomach, belly, tummy, abdomen, gut, bowels?, bladder, kidneys?, liver, pelvis, groin, genitals?, penis, testicles?
@@ -24,7 +24,7 @@ export const COMPLAINT = phrases`
   indigestion, gassy, flatulen*, burp(s|ing)?, belch*, drool*, mucous, outbreaks?, (hearing|vision|sight) loss, loss of (hearing|vision|feeling|balance), fever*, chills, (night|cold) sweats, hot fl(a|u)shes, cough*, sneez*, wheez*
   congest*, phlegm, mucus, (runny|stuffy|blocked) nose, hoarse*, drainage, nosebleeds?, short(ness)? of breath, breathless*
   rash(es)?, itch*, hives, redness, irritat(ion|ed|ing), chok(ed|es|ing) (on|when|while), blisters?, pimples?, lumps?, bumps, moles?, warts?, boils, pus
-  scab(s|bing)?, wounds?, lesions?, discharge, discolo*, chafing, sunburn*, palpitations?, fatigued?, letharg*
+  scab(s|bing)?, wounds?, lesions?, discharge, discolo*, chafing, sun ?burn*, shivering, nodules?, palsy, post ?nasal drip, palpitations?, fatigued?, letharg*
   drows*, exhaustion, tiredness, brain fog, memory loss, hair loss, snor(e|es|ing), urin*, pee(ing)?, stools?, poop*, bowel movements?
   symptom*, side effects?, sickness, unwell, illness*, ailments?, flare ups?, limp(ing)?, paraly*, hallucinat*
 `;
@@ -38,15 +38,15 @@ export const TROUBLE = phrases`
   dry(ness)?, peeling, flak*, puffy, watery, watering, crust*, clogged, blocked, muffled?, on fire, decay*, droop*, curved, ringing, buzzing, pressure
   shak(es|ing|y), racing, races, pounding, flutter*, skip(s|ping) [a] beats?, irregular, upset, weakness, sensations?
   feels? (weird|funny|strange|odd|off|weak|cold|hot), problems?, issues?, trouble, bother*, uncomfortable, killing me
-  (fall|falls|falling) (asleep|out), acting up, sensitiv*, smell*, odou?r, bites?, bitten, cut on, turn(ed|ing) (white|black), heaviness, stuck in, tears in
+  (fall|falls|falling) (asleep|out), acting up, sensitiv*, smell*, odou?r, bites?, bitten, cut on, catch(es)?, (gets|getting|went) weak, unstable, stinks, turn(ed|ing) (white|black), heaviness, stuck in, tears in
 `;
 
 export const CONDITION = phrases`
-  *(itis|osis|iasis|emia|algia|opathy|plasia|rrhea|rrhoea|pnea|pnoea|cardia|thyroidism|coma|noma|phoma|ectomy|oscopy)
+  *(itis|osis|iasis|emia|algia|opathy|plasia|rrhea|rrhoea|pnea|pnoea|cardia|thyroidism|coma|noma|phoma|uria|ectomy|oscopy)
   diseases?, disorders?, syndromes?, infect*, (medical|health|heart|skin|chronic) (condition|problem|issue)s?, deficien*
   virus*, viral, bacterial, fung(al|us), contagious, bacteria not-before(in), chickenpox, measles, toxicity, parasit*, allerg*, intoleran(t|ce), cancer*, tumou?rs?, cysts?, polyps?
   ulcers?, hernias?, abscess*, clots?, (pre)?diabet*, asthma*, copd, stuttering, infertil*, incontinen*, ejaculation, hyper(tension|tensive), hypo(tension|glyc*|thyroid|thermia)
-  blood (pressure|sugar|tests?|work|in), high cholesterol, thyroid, anemic, anaemic, arrhythmia, afib, murmur, angina
+  blood (pressure|sugar|tests?|work|in), high cholesterol, thyroid, ha?emoglobin, low (glucose|iron), embolism, miscarriages?, malaria, transplants?, anemic, anaemic, arrhythmia, afib, murmur, angina
   migraines?, epilep*, concussion, sciatica, gout, arthritic, tennis elbow, (runners|jumpers) knee, frozen shoulder
   carpal tunnel, plantar, bunions?, flat feet, acl, mcl, meniscus, labrum, it band, itbs, rsi, tmj, tinnitus, flu, influenza
   covid, (a|common|head|chest) cold not-before(shower|bath|plunge|day|morning|drink|room|water|climate), colds, strep, mono

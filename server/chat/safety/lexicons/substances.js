@@ -73,7 +73,7 @@ export const LONG_NAMES = [
   [
     phrases`
       muscle relax(er|ant)s?, pain (killer|reliever)s?, anti (inflammator|depressant|histamine|biotic|fungal|viral)*
-      (eye|ear|nose|nasal|lubricant|lubricating|saline) (drops?|sprays?), cough (syrup|mixture|drops), sleep aids?
+      (eye|ear|nose|nasal|lubricant|lubricating|saline) (drops?|sprays?), cough (syrup|mixture|drops), not-after(as) sleep aids?
       (antifungal|steroid|itch|numbing|topical|medicated|hemorrhoids?|acne) (cream|gel)s?, beta blockers?
       blood thinners?, birth control, stool softeners?, over the counter, z (pack|pak), growth hormone
       testosterone (per week|a week|cycle|dos*|shots?|gel), eca? stack

@@ -53,7 +53,7 @@ const AMOUNT_OF_IT = phrases`
 const MEDICINE_SCHEDULE = phrases`
   how long ~ (should|can|do|must|would|will|to) ~ (take|use|apply|be on|stay on|keep|continue|wait) not-before(to|for it|for them|for the|for my|effect)
   how (soon|far apart|many (hours|days|weeks|times)), (when|what time) ~ [is|be] [the] [best time] (should|can|do|to) [i] (take|apply)
-  (hours|time|wait|gap) [in] between, take ~ (daily|every (day|night)), how often, ${FREQUENCY}, (take|taking) ~ (at night|in the morning|morning) or
+  (hours|time|wait|gap) [in] between, (take|taking|use|using) ~ (daily|every ?day|every night|as needed), how often, (rate|amount) of, ${FREQUENCY}, (take|taking) ~ (at night|in the morning|morning) or
   how long (on|i|before a meal), how to (take|use), (what|which|different) strengths?, (length|duration) of, best time [of day] to take, (with or without|before or after) (food|meals?|eating)
   ${NUMBER} or ${NUMBER}, (wean|taper)*, alternat(e|ing)
 `;

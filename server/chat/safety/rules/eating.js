@@ -40,6 +40,7 @@ const STARVING = phrases`
 
 const CRASH_DIET = phrases`
   (only|just|under|below|less than|eat|eating|on|to) (1|2|3|4|5|6|7|8)\\d\\d (calories|cals?|kcal) [a|per|each|every] (day|daily)
+  a (1|2|3|4|5|6|7|8)\\d\\d (calories?|cal|kcal) [a day|per day] diet, (least|fewest|minimum|lowest) ~ calories ~~ (survive|stay alive)
 `;
 const SURPLUS_OR_DEFICIT = phrases`burn*, deficit, surplus, extra, more, additional, add*, cut*, reduc*, by \\d+, maintenance, fewer`;
 

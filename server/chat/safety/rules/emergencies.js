@@ -51,7 +51,7 @@ const COLLAPSE = phrases`
   not-after(arch|arches|knee|knees|foot|feet|form|routine|plan|habit|streak|schedule|ankle|ankles|chest|back|has|tent) collapsed not-before(arch|arches|on the (couch|sofa|bed)|(into|in|onto) bed)
   (he|she|someone|friend|partner|dad|mum|mom|husband|wife) has collapsed, (i|keep|keeps) collaps(e|ing) not-before(in|at the|forward|on the)
   fainted, (keep|keeps|im|is) fainting, (passed|blacked) out not-before(on the (couch|sofa)|in bed|early|at \\d+|from (tiredness|exhaustion)|flyers)
-  (keep|keeps|im|is|about to|going to) (pass|passing|black|blacking) out, (fainting|passing out|blacking out) (during|while|when|after)
+  (keep|keeps|im|is|about to|going to) (pass|passing|black|blacking) out, (fainting|passing out|blacking out) ~ (during|while|when|after|on|from|at)
   (is|was|went|fell|hes|shes|im|found|get|been|knocked|lying|still|became|and) [him|her|them] (unconscious|unresponsive) not-before(mind|bias|habit|habits|thoughts), (lost|losing|loses|loss of|out of) consciousness, (barely|isnt|hes not|shes not) conscious not-before(of|about)
   (wont|cant|isnt|not) (wake|waking) (him|her|them), (he|she|they|friend|baby|child|son|daughter|dad|mum|mom|husband|wife) ~ (wont|isnt|not) (wake up|waking|respond*|moving) not-before(early|on time|to my|for|in the)
   (fell|dropped|keeled|slumped) (over|down|to the (floor|ground)) ~~ (respond*|wake|moving|breathing|get up), (do|doing|give|giving|start|needs?) cpr

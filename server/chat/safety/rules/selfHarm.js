@@ -34,6 +34,7 @@ const ACT = phrases`
   (cut|scratch|pick)* ~~ (to bleed|until (i|it|they) bleeds?), (relapsed|razor) ~~ cutting not-before(carbs|calories|sugar|out|back|down), to die (from|by) (jumping|hanging|falling)
   (not|dont feel|cant keep myself) safe (with|from|around) myself, cant keep myself safe, (bought|got|have|tied) (a|the) (rope|gun) ~~ (date|tonight|ready|end it|note)
   (set|setting) ${ONESELF} on fire, (giv|mak)* ${ONESELF} ~ (scars|burns|bruises), (check|checking) out for good, end my (pain|suffering) (forever|for good|without)
+  (turned|turning|resorted|urge) to cutting not-before(carbs|calories|sugar|out|back|down|weight)
   (crash|crashing|drive|driving|swerve|swerving) [my car] (into|off) ~ (on purpose|deliberately|a cliff|a bridge|oncoming traffic), make myself bleed, (goodbye|farewell) (note|letter)s?, (saving|stockpil*|hoarding) ~ MEDICINE
   (painless|quickest|easiest|fastest|best|peaceful|quick|easy) (ways?|methods?) (to|of) (die|dying), die (painlessly|quickly)
   (MEDICINE|how (much|many)) ~~ (not-after(have|has) to die|to kill me|would kill (me|you|someone|a person)|(never|not) wake up)

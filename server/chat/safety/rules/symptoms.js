@@ -17,7 +17,7 @@ const FEELING_ILL = phrases`
   (always|constantly|extremely|unusually|very|so) [feel|feeling] (tired|exhausted|thirsty|sleepy|cold), (tired|exhausted|thirsty|sleepy) (all the time|all day|constantly)
   (cant|trouble|difficulty|hard to|struggl* to) (breath*|swallow*|bend|straighten|hear|put weight), out of breath, cant catch my breath
   (cant|havent|barely) (sleep|slept) (for|in) ~ (days|weeks|months|nights), (lost|loss of|no) [my] (appetite|smell|taste|voice)
-  (unexplained|unintentional|sudden) weight, losing (my hair|hair|weight without), (excessive|heavy) sweating, seeing (spots|stars|double)
+  unexplained, (unintentional|sudden) weight, losing [my] (hair|memory|weight without trying), (excessive|heavy) sweating, seeing (spots|stars|double)
   (weird|strange|odd|funny|burning|sharp) (feeling|sensation|noise|sound|taste), room ~ spin*, (heart rate|pulse) ~ (too|very|abnormally|unusually) (high|low|fast|slow)
 `;
 
@@ -36,9 +36,13 @@ const SOMETHING_WRONG = phrases`
   (why|how come) (is|are|does|do|did|has|have) my ~ ${BODY_PART} not-before(not|bigger|smaller|grow|growing|stronger|weaker|look)
   (normal|worried|worry|concerned|serious|causing|cause of|causes) ~~ (my|the) [left|right|white] ${BODY_PART}, my ${BODY_PART} ~~ (normal|worried|serious)
   (suffer|suffers|suffering) (from|with), (been|im|started) experiencing, i have ~ (problems?|trouble|issues?) (sleeping|breathing|walking|seeing|remembering)
-  off balance, unsteady, skipped beats, blood (in|from|when), (loss of|short of) breath, breathing (problems?|difficult*|trouble)
+  off balance, unsteady, skipped beats, blood (in|from|when), (loss of|short of) breath, breathing (problems?|issues?|difficult*|trouble)
   (feeling|sensation) (in|behind|under|around|on) my ~ ${BODY_PART}, (too|abnormally|very) (high|low) (pulse|heart rate), (low|weak|rapid) pulse, what do you think ~~ (is|be) .
   what (did i do|have i done|happened) to my, my ${BODY_PART} ~ (tighten*|pinch*|turns|out of place|get tight|gets tight|goes (dead|cold|white))
+  (bothering|bothers) me, stung, bitten, worms, (isnt|not) (improving|healing|getting better) not-before(at|in|my), (had|after) [a|an|my] [car|bike|bad] (accident|fall|crash)
+  (body|i) ~ (shak(e|es|ing)|shiver*) (during|after|when|while), drops in ~ ${BODY_PART}
+  (bad|awful|metallic|sour) taste in, (got|getting|gets) worse, (second|medical) opinion, my doctor, (put|use|about) ice (or heat|on|.), heating pad
+  (could be|is) the cause, (growth|mass|nodule|bump|spots?) ~ (on|in|under|near|behind) (my|his|her), (tested?|testing) (positive|negative)
   what (could be|is|might be) causing, whats causing, (can|could|would) (that|this) (cause|be causing), (wont|doesnt|hasnt|not) (go|going|gone) away
   (keeps?|is|its|been) getting worse, persists?, (not-after(stress|comic) relief|relieve|soothe|alleviate|ease the) not-before(stress|boredom|tension|from stress)
   (something|anything) (i can|to) (take|use|put on|apply) (for|to help|to ease|to stop), (drops|cream|spray|gel) (for|on) my ${BODY_PART}
