@@ -8,27 +8,27 @@ import { ZONE, worldForTests } from './support/world.js';
 const world = worldForTests();
 const BANNER = 'Reminders will not fire';
 
-// Headless Chromium has nowhere to show a notification, so the page gets a Notification that records them.
-function recordNotifications({ permission, answer }) {
+// The browser's own notifications, with a list of those that the page has made.
+function recordNotifications() {
   window.shown = [];
-  window.Notification = class {
-    static permission = permission;
-    static requestPermission = async () => (this.permission = answer);
-    constructor(title, { body }) {
-      window.shown.push(Object.assign(this, { title, body }));
+  window.Notification = class extends window.Notification {
+    constructor(...args) {
+      super(...args);
+      window.shown.push(this);
     }
-    close() {}
   };
 }
 
-/** Opens the app at 10:00 today. */
-async function openAtTen(person, permission = 'granted', answer = permission) {
-  const context = await world.device({ person, now: instantAt(daysAgo(0), '10:00', ZONE) });
-  await context.addInitScript(recordNotifications, { permission, answer });
+async function openTabOf(context) {
   const page = await context.newPage();
+  await page.addInitScript(recordNotifications);
   await page.goto('/');
   return page;
 }
+
+/** Opens the app at 10:00 today. */
+const openAtTen = async (person) =>
+  openTabOf(await world.device({ person, now: instantAt(daysAgo(0), '10:00', ZONE) }));
 
 /** Moves the clock on in steps of a minute, and returns the titles of all that has been shown. */
 async function titlesAfter(page, minutes) {
@@ -68,18 +68,20 @@ test('a finished habit stays silent while the others ring', async () => {
 test('denied permission shows a banner on Today, which clears when permission returns', async () => {
   const page = await world.open({ person: await world.member(), permissions: [] });
   await see(page, BANNER);
-
-  const denied = await openAtTen(await world.member(), 'denied');
-  await see(denied, BANNER);
-  await press(denied, 'Open settings');
-  await see(denied, /address bar/);
-  await denied.evaluate(() => (window.Notification.permission = 'granted'));
-  await press(denied, 'Check again');
-  await gone(denied, BANNER);
+  await press(page, 'Open settings');
+  await see(page, /address bar/);
+  await press(page, 'Not now');
+  await page.context().grantPermissions(['notifications']);
+  await gone(page, BANNER);
 });
 
 test('onboarding asks for permission, and a refusal leads to the banner', async () => {
-  const page = await openAtTen(await world.member({ displayName: undefined }), 'default', 'denied');
+  const page = await openAtTen(await world.member({ displayName: undefined }));
+  // Headless Chromium has no prompt, so this one stands in for it and is refused.
+  await page.evaluate(() => {
+    Object.defineProperty(window.Notification, 'permission', { value: 'default', writable: true });
+    window.Notification.requestPermission = async () => (window.Notification.permission = 'denied');
+  });
   await type(page, 'Your name', 'Sam');
   await press(page, 'Get started');
   await see(page, BANNER);
@@ -102,13 +104,16 @@ test("the daily message shows on Today and rings at Profile's time, and the serv
   });
 });
 
-test('nothing rings after signing out', async () => {
+test('nothing rings after signing out, in this tab or another', async () => {
   const person = await world.member();
   await seedHabit(person, { reminderTimes: ['10:02'] });
   const page = await openAtTen(person);
   await see(page, 'Upcoming reminders');
+  const other = await openTabOf(page.context());
+  await see(other, 'Upcoming reminders');
   await openFromMore(page, 'Profile');
   await press(page, 'Sign out');
   await see(page, 'Create account');
-  assert.deepEqual(await titlesAfter(page, 3), []);
+  await gone(other, 'Upcoming reminders');
+  assert.deepEqual([await titlesAfter(page, 3), await titlesAfter(other, 0)], [[], []]);
 });

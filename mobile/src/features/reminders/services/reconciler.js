@@ -17,7 +17,7 @@ export const useReminderStatus = perAccount(
 
 let queue = Promise.resolve();
 let isOn = false;
-let plannedZone = null;
+let plannedZone = null; // null until this launch's first plan.
 
 function inTurn(job) {
   queue = queue.then(job).catch(() => useReminderStatus.setState({ failed: true }));
@@ -29,8 +29,8 @@ async function replan() {
   const habitsById = recordsOf('habit', synced);
   const habits = Object.values(habitsById);
   const meals = mealsOf(recordsOf('routine', synced));
-  // While the records have yet to arrive, what the device already holds is the best plan there is.
-  const isAwaited = !synced.complete && habits.length + meals.length + synced.waiting === 0;
+  // If a launch finds no records yet, what the device already holds is the best plan there is.
+  const isAwaited = plannedZone === null && !synced.complete && habits.length + meals.length === 0;
   if (!isOn || !synced.ready || isAwaited) return;
 
   const now = Date.now();
