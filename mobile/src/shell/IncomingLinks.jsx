@@ -4,6 +4,7 @@ import { redeemSignInLink, useSession } from '@/features/account';
 import { ActionError, BottomPanel, Busy } from '@/shared/components';
 import { watchLinks } from '@/shared/device/links';
 import { useAction } from '@/shared/hooks/useAction';
+import { holdCode, restorePendingCodes } from '@/storage';
 
 function SignInByLink({ token, onDone }) {
   const redeem = useAction(async () => {
@@ -30,14 +31,14 @@ export function IncomingLinks() {
   const [started, setStarted] = useState(false);
   if (known && !started) setStarted(true);
 
-  useEffect(
-    () =>
-      watchLinks((url) => {
-        const link = findLink(url);
-        if (link?.kind === 'sign-in') setToken(link.code);
-      }),
-    [],
-  );
+  useEffect(() => {
+    restorePendingCodes();
+    return watchLinks((url) => {
+      const link = findLink(url);
+      if (link?.kind === 'sign-in') setToken(link.code);
+      else if (link) holdCode(link);
+    });
+  }, []);
 
   return started && token ? <SignInByLink key={token} token={token} onDone={() => setToken(null)} /> : null;
 }

@@ -5,6 +5,7 @@ import { startReminders } from '@/features/reminders';
 import { openInTab } from './navigationRef';
 import { Navigator } from './Navigator';
 import { loadLaterScreens, onDemand } from './onDemand';
+import { followPendingLinks } from './pendingLinks';
 
 const HabitEditor = onDemand('HabitEditor', { overlay: true });
 
@@ -22,6 +23,7 @@ export function SignedIn() {
     const stops = [
       () => clearTimeout(timer),
       followDeviceSettings(),
+      followPendingLinks(),
       startReminders({ onOpen: () => openInTab('Today') }),
     ];
     return () => stops.forEach((stop) => stop());

@@ -4,10 +4,17 @@ import { WelcomeScreen } from '@/features/account/screens/WelcomeScreen';
 import { ChatHistoryScreen } from '@/features/chat/screens/ChatHistoryScreen';
 import { ChatScreen } from '@/features/chat/screens/ChatScreen';
 import { ConversationScreen } from '@/features/chat/screens/ConversationScreen';
+import { FriendsScreen } from '@/features/friends/screens/FriendsScreen';
 import { HabitEditorPanel } from '@/features/habits/components/HabitEditorPanel';
 import { HabitScreen } from '@/features/habits/screens/HabitScreen';
 import { HabitsScreen } from '@/features/habits/screens/HabitsScreen';
 import { HabitTemplatesScreen } from '@/features/habits/screens/HabitTemplatesScreen';
+import { ImportRoutineScreen } from '@/features/routines/screens/ImportRoutineScreen';
+import { OwnSharesScreen } from '@/features/routines/screens/OwnSharesScreen';
+import { RoutineScreen } from '@/features/routines/screens/RoutineScreen';
+import { RoutinesScreen } from '@/features/routines/screens/RoutinesScreen';
+import { RoutineTemplateScreen } from '@/features/routines/screens/RoutineTemplateScreen';
+import { ShareRoutineScreen } from '@/features/routines/screens/ShareRoutineScreen';
 import { MoreScreen } from './MoreScreen';
 import { ProfileScreen } from './ProfileScreen';
 
@@ -21,6 +28,13 @@ export const laterScreens = {
   Chat: () => ChatScreen,
   ChatHistory: () => ChatHistoryScreen,
   Conversation: () => ConversationScreen,
+  Routines: () => RoutinesScreen,
+  Routine: () => RoutineScreen,
+  RoutineTemplate: () => RoutineTemplateScreen,
+  ShareRoutine: () => ShareRoutineScreen,
+  OwnShares: () => OwnSharesScreen,
+  ImportRoutine: () => ImportRoutineScreen,
+  Friends: () => FriendsScreen,
   More: () => MoreScreen,
   Profile: () => ProfileScreen,
 };

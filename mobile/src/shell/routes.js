@@ -4,11 +4,24 @@ export const TABS = [
   { name: 'Today', icon: 'Sun' },
   { name: 'Habits', icon: 'ListChecks' },
   { name: 'Chat', icon: 'MessageCircle' },
+  { name: 'Routines', icon: 'Dumbbell' },
   { name: 'More', icon: 'Ellipsis' },
 ];
 
 /** Any tab's stack can push these, so `navigation.navigate(name)` works from anywhere and Back returns. */
-export const PUSHED = ['Habit', 'HabitTemplates', 'Conversation', 'ChatHistory', 'Profile'];
+export const PUSHED = [
+  'Habit',
+  'HabitTemplates',
+  'Conversation',
+  'ChatHistory',
+  'Routine',
+  'RoutineTemplate',
+  'ShareRoutine',
+  'OwnShares',
+  'ImportRoutine',
+  'Friends',
+  'Profile',
+];
 
 /** Full-screen activities, above the tabs. */
 export const MODALS = [];

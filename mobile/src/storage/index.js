@@ -2,6 +2,7 @@ export { closeAccount, openAccount } from './account';
 export { perAccount } from './current';
 export { clearOtherAccounts } from './disk';
 export { readKept, useKept, writeKept } from './kept';
+export { holdCode, restorePendingCodes, settleCode, usePendingCodes } from './pendingCodes';
 export {
   acceptUser,
   editProfile,

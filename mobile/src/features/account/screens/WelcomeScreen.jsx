@@ -9,6 +9,7 @@ import { useForm } from '@/shared/hooks/useForm';
 import { colors, flow, space } from '@/shared/theme';
 import { BrandMark } from '../components/BrandMark';
 import { LinkPanel } from '../components/LinkPanel';
+import { WaitingLinkNotice } from '../components/WaitingLinkNotice';
 import { startSession, useSession } from '../services/session';
 
 const MODES = [
@@ -47,6 +48,7 @@ export function WelcomeScreen() {
         <Txt kind="soft">Wellness Habit Builder keeps your streaks and reminds you on time, online or off.</Txt>
       </View>
       {farewell && <Notice text={farewell} />}
+      <WaitingLinkNotice />
       <Segments label="Account" options={MODES} value={mode} onChange={setMode} />
       <TextField
         label="E-mail"

@@ -1,0 +1,20 @@
+import { ItemRow, Tag } from '@/shared/components';
+import { colors } from '@/shared/theme';
+import { KINDS } from '../constants/kinds';
+import { routineAccent, routineSummary } from '../utils/describe';
+
+/** Only a person's `own` routines are tinted, which sets them apart from templates. */
+export function RoutineRow({ routine, own, doneToday, onPress }) {
+  const accent = routineAccent(routine);
+  return (
+    <ItemRow
+      title={routine.name}
+      detail={routineSummary(routine)}
+      accent={own ? accent : undefined}
+      badge={{ icon: KINDS[routine.kind].icon, accent }}
+      onPress={onPress}
+    >
+      {doneToday && <Tag text="Done today" color={colors.done} />}
+    </ItemRow>
+  );
+}
