@@ -17,6 +17,8 @@ export * from './schemas/activity.js';
 export * from './schemas/chat.js';
 export * from './schemas/fields.js';
 export * from './schemas/habit.js';
+export * from './schemas/order.js';
+export * from './schemas/support.js';
 export * from './schemas/routine.js';
 export * from './schemas/social.js';
 export * from './streaks.js';

@@ -5,10 +5,13 @@ import { billingRoutes } from './billing/routes.js';
 import { chatRoutes } from './chat/routes.js';
 import { contentRoutes } from './content/routes.js';
 import { friendRoutes } from './friends/routes.js';
+import { accountPurge } from './deletion/purge.js';
 import { healthRoutes } from './http/health.js';
 import { linkRoutes } from './links/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { shareRoutes } from './shares/routes.js';
+import { storeRoutes } from './store/routes.js';
+import { supportRoutes } from './support/routes.js';
 import { syncRoutes } from './sync/routes.js';
 
 // prettier-ignore
@@ -22,6 +25,9 @@ export const features = [
   shareRoutes,
   friendRoutes,
   mediaRoutes,
+  storeRoutes,
+  supportRoutes,
+  accountPurge,
   billingRoutes,
   chatRoutes,
 ];

@@ -17,3 +17,13 @@ export function isDate(db, column) {
     ? sql`${value} is date(${value}, '+0 days')`
     : sql`${value} = to_char(to_date(${value}, 'YYYY-MM-DD'), 'YYYY-MM-DD')`;
 }
+
+export const isOneOf = (column, values) =>
+  sql`${sql.ref(column)} in (${sql.join(values.map((value) => sql.lit(value)))})`;
+
+/** A path of the media route or an https address. */
+export function isMediaAddress(column) {
+  const value = sql.ref(column);
+  return sql`(substr(${value}, 1, 7) = '/media/' or substr(${value}, 1, 8) = 'https://')
+    and length(${value}) between 9 and 2000 and ${value} not like '% %'`;
+}

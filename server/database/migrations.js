@@ -8,6 +8,8 @@ import * as mindfulness from '../mindfulness/migration.js';
 import * as platform from '../platform/migration.js';
 import * as routines from '../routines/migration.js';
 import * as shares from '../shares/migration.js';
+import * as store from '../store/migration.js';
+import * as support from '../support/migration.js';
 import * as sync from '../sync/migration.js';
 
 export const migrations = {
@@ -20,4 +22,6 @@ export const migrations = {
   '022-friends': friends,
   '040-mindfulness': mindfulness,
   '005-chat': chat,
+  '050-store': store,
+  '051-support': support,
 };

@@ -3,10 +3,12 @@
 import { dailyMessages } from '../content/dailyMessages.js';
 import { habitTemplates } from '../content/habitTemplates.js';
 import { routineTemplates } from '../routines/starterTemplates.js';
+import { starterProducts } from '../store/starterProducts.js';
 
 // prettier-ignore
 export const starterContent = [
   habitTemplates,
   ...routineTemplates,
   dailyMessages,
+  ...starterProducts,
 ];

@@ -1,0 +1,43 @@
+// Erases the accounts whose owners asked for it. Every row of an account cascades from its row in `users`.
+import { DAY_MS } from '../../core/index.js';
+import { transact } from '../database/transactions.js';
+import { iso } from '../platform/time.js';
+
+// Both leave room, inside the promised 30 days, for a server that was down.
+const PURGE_AFTER_DAYS = 7;
+const WAIT_FOR_ORDER_DAYS = 25;
+
+/** An order that is paid for and not yet shipped still needs its address, so it delays the purge. */
+function isDue(now) {
+  const requestedBefore = (where, days) => where('deletionRequestedAt', '<=', iso(now - days * DAY_MS));
+  return (where) => {
+    const openOrders = where
+      .selectFrom('orders')
+      .select('id')
+      .whereRef('userId', '=', 'users.id')
+      .where('status', 'in', ['pending', 'paid']);
+    return where.or([
+      requestedBefore(where, WAIT_FOR_ORDER_DAYS),
+      requestedBefore(where, PURGE_AFTER_DAYS).and(where.not(where.exists(openOrders))),
+    ]);
+  };
+}
+
+// Whichever process comes second finds no row, and so leaves alone a new account with the same address.
+const purgeAccount = (db, id, due) =>
+  transact(db, async (trx) => {
+    const gone = await trx.deleteFrom('users').where('id', '=', id).where(due).returning('email').executeTakeFirst();
+    if (gone) await trx.deleteFrom('signInLinks').where('email', '=', gone.email).execute();
+  });
+
+export async function accountPurge(app) {
+  app.schedule('purge-accounts', '*/10 * * * *', async () => {
+    const due = isDue(app.now());
+    const accounts = await app.db.selectFrom('users').select('id').where(due).orderBy('id').execute();
+    // One that fails is logged and holds up no other.
+    for (const { id } of accounts) await app.inBackground('Purging an account', purgeAccount(app.db, id, due));
+  });
+  app.addHook('onListen', async () => {
+    app.inBackground('purge-accounts', app.runJob('purge-accounts'));
+  });
+}

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { idField, orderSchema, TEST_CARDS } from '../../core/index.js';
+import { ApiError, notFound } from '../http/errors.js';
+import { HOUR_MS } from '../platform/time.js';
+import { findOrder, listOrders } from './orders.js';
+import { chargeOrder, concludeStaleOrders } from './payments.js';
+import { listProducts } from './products.js';
+import { reserveOrder } from './reserve.js';
+import { createTestGateway } from './testGateway.js';
+
+// Keeps the store from being used to try out stolen cards.
+const DECLINES = { name: 'decline', max: 30, windowMs: HOUR_MS };
+
+export async function storeRoutes(app) {
+  const { db, now, config, limiter } = app;
+  const gateway = app.cardGateway ?? (config.local ? createTestGateway(app) : undefined);
+
+  async function checkOut(userId, request) {
+    if (!gateway) throw new ApiError(503, 'payments_unavailable', 'Card payment is not available on this server.');
+    if (!config.local && Object.values(TEST_CARDS).includes(request.card.number)) {
+      throw new ApiError(400, 'test_card', 'A test card cannot be used here.');
+    }
+    await limiter.spend(DECLINES, userId);
+    let order;
+    try {
+      order = await reserveOrder(db, userId, request, now());
+      if (order.status === 'pending') order = await chargeOrder(app, gateway, order, request.card);
+      return order;
+    } finally {
+      if (order?.status !== 'failed') await limiter.refund(DECLINES, userId);
+    }
+  }
+
+  app.get(
+    '/products',
+    { config: { public: true }, schema: { summary: 'What is for sale, and whether a card can be charged' } },
+    async () => ({ products: await listProducts(db), takesCards: Boolean(gateway) }),
+  );
+
+  app.post(
+    '/orders',
+    { schema: { summary: 'Place an order and charge it, once for each id', body: orderSchema } },
+    async ({ user, body }) => ({ order: await checkOut(user.id, body) }),
+  );
+
+  app.get('/orders', { schema: { summary: "The account's orders, newest first" } }, async ({ user }) => ({
+    orders: await listOrders(db, { userId: user.id }),
+  }));
+
+  app.get(
+    '/orders/:id',
+    { schema: { summary: 'One order', params: z.object({ id: idField }) } },
+    async ({ user, params }) => {
+      const order = await findOrder(db, { id: params.id, userId: user.id });
+      if (!order) throw notFound('There is no such order.');
+      return { order };
+    },
+  );
+
+  if (gateway) app.schedule('conclude-orders', '* * * * *', () => concludeStaleOrders(app, gateway));
+}
