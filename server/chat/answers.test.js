@@ -57,7 +57,13 @@ test('a valid proposal is attached and changes nothing; any other is dropped and
   assert.deepEqual((await thread.messages())[1].proposal, proposal);
   assert.equal((await person.post('/sync', { cursor: null, changes: [] })).body.changes.length, 1);
 
-  const changes = [{ targetPerDay: 99 }, { icon: 'walk' }, { name: 'Take 5 mg of melatonin' }, { name: 'juggling' }];
+  const changes = [
+    { targetPerDay: 99 },
+    { icon: 'walk' },
+    { name: 'Take 5 mg of melatonin' },
+    { name: 'Take ibuprofen' },
+    { name: 'juggling' },
+  ];
   for (const block of [...changes.map((change) => card({ ...WALK, ...change })), card(null), '<habit>{"name":']) {
     const reply = await replyTo(block);
     assert.deepEqual([reply.text, reply.proposal], ['Try this.', undefined], block);

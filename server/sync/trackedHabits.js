@@ -1,14 +1,19 @@
 // An account's habits with their whole logs, for streaks. Ten years of fifty habits are 180,000 rows, too
 // many to read for each request, so a packed copy is kept and only the days changed since are read.
+import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { EMPTY_LOG, toDay, withRuns } from '../../core/index.js';
 import { listRecords } from './records.js';
 
 const REPACK_AFTER_DAYS = 500;
 
-const pack = (logs) => JSON.stringify([...logs].map(([id, log]) => [id, log.first, Array.from(log.counts)]));
+// As JSON numbers, the counts took longer to parse than the streaks to compute.
+const encode = (counts) => deflateRawSync(counts, { level: 1 }).toString('base64');
+const decode = (text) => new Uint32Array(new Uint8Array(inflateRawSync(Buffer.from(text, 'base64'))).buffer);
+
+const pack = (logs) => JSON.stringify([...logs].map(([id, { first, counts }]) => [id, first, encode(counts)]));
 const unpack = (text) =>
-  new Map(JSON.parse(text).map(([id, first, counts]) => [id, { first, counts: new Uint32Array(counts) }]));
+  new Map(JSON.parse(text).map(([id, first, counts]) => [id, { first, counts: decode(counts) }]));
 
 // One row a habit, since a row a day costs more in the driver than in the database.
 const daysSince = (db, userId, seq) =>

@@ -25,6 +25,7 @@ const WEAK = `after amount automatic bad back balance before begin behind betwee
   track travel week weight box`;
 
 const PHRASES = [
+  [/\bmake .{1,70} stick\b/g, 'habit stick'],
   [/\bhow much\b/g, 'amount'],
   [/\b(warm|push|sit)(?:ing|s)?[ -]?ups?\b/g, '$1up'],
   [/\b(cool|wind)(?:ing|s)?[ -]?downs?\b/g, '$1down'],

@@ -1,7 +1,9 @@
 // Streams one completion from an OpenAI-compatible server, and turns every way of not finishing into a ModelError.
 import OpenAI, { APIError } from 'openai';
 
-export const REPLY_TOKENS = 700;
+const REPLY_TOKENS = 700;
+// For a server that ignores the cap in tokens.
+const REPLY_CHARACTERS = 20_000;
 
 /** `kind` is timeout, context or failed. The message is safe to log: a server's own words may quote the chat. */
 export class ModelError extends Error {
@@ -21,18 +23,16 @@ function asModelError(error) {
 }
 
 export function createModelClient({ url, name, key, waitMs, totalMs = Math.max(90_000, 6 * waitMs) }) {
-  // The library reads an empty address as OpenAI's hosted service, and fills unset options from OPENAI_* variables.
+  // The library reads an empty address as OpenAI's hosted service, and adds headers from OPENAI_* variables.
   if (!url) throw new Error('The model server needs an address.');
+  const headers = { 'content-type': 'application/json', ...(key && { authorization: `Bearer ${key}` }) };
   const { completions } = new OpenAI({
     baseURL: url,
-    apiKey: key || 'none',
-    adminAPIKey: null,
-    organization: null,
-    project: null,
+    apiKey: 'unused',
     maxRetries: 0,
     timeout: totalMs + waitMs,
     logLevel: 'off',
-    fetchOptions: { redirect: 'error' },
+    fetch: (address, request) => fetch(address, { ...request, headers, redirect: 'error' }),
   }).chat;
 
   /** Resolves to 'stop' or 'length' as the model ended, or to 'aborted' once `signal` fires or `onText` gives false. */
@@ -48,10 +48,13 @@ export function createModelClient({ url, name, key, waitMs, totalMs = Math.max(9
     try {
       signal.throwIfAborted();
       const request = { model: name, messages, stream: true, max_tokens: REPLY_TOKENS, temperature: 0.4 };
+      let room = REPLY_CHARACTERS;
       for await (const chunk of await completions.create(request, { signal: call.signal })) {
         const { delta, finish_reason: ending } = chunk.choices?.[0] ?? {};
         if (delta?.content || delta?.reasoning_content || delta?.reasoning) idle.refresh();
-        if (delta?.content && !onText(delta.content)) return 'aborted';
+        if (delta?.content && !onText(delta.content.slice(0, room))) return 'aborted';
+        room -= delta?.content?.length ?? 0;
+        if (room < 0) return 'length';
         if (ending === 'stop' || ending === 'length') return ending;
       }
       throw new ModelError('failed', 'the stream ended before the answer was complete');

@@ -23,8 +23,8 @@ test('streams the text with the model’s name and key', async () => {
 
 test('refuses an empty address, and ignores OPENAI_ settings', async (t) => {
   assert.throws(() => createModelClient({ url: '' }), /needs an address/);
-  const names = ['OPENAI_API_KEY', 'OPENAI_ORG_ID', 'OPENAI_PROJECT_ID'];
-  for (const name of names) process.env[name] = 'for-another-program';
+  const names = ['OPENAI_API_KEY', 'OPENAI_ORG_ID', 'OPENAI_CUSTOM_HEADERS'];
+  for (const name of names) process.env[name] = 'x-token: for-another-program';
   t.after(() => names.forEach((name) => delete process.env[name]));
   await call('Fine.');
   assert.doesNotMatch(JSON.stringify(model.requests.at(-1).headers), /for-another-program/);
@@ -56,4 +56,9 @@ test('a reply that trickles on for ever is ended, and its call closed', async ()
   const steps = Array.from({ length: 500 }, () => ['on ', 20]).flat();
   await assert.rejects(call({ steps }, { totalMs: 400 }), { kind: 'timeout', message: /did not finish/ });
   await model.requests.at(-1).closed;
+});
+
+test('a server that ignores the length cap is cut off', async () => {
+  const { ending, text } = await call({ steps: Array(9).fill('on '.repeat(1000)), ending: 'hang' });
+  assert.deepEqual([ending, text.length], ['length', 20_000]);
 });

@@ -1,11 +1,11 @@
 // The operator's model as an answerer (see ../compose.js). Nothing it writes is passed on unchecked.
 import { findArticles } from '../guide/search.js';
-import { createReplyGate } from '../safety/index.js';
+import { createReplyGate, triage } from '../safety/index.js';
 import { createModelClient } from './client.js';
 import { createBlockFilter } from './hiddenBlocks.js';
 import { buildPrompt, PROMPT_BUDGETS } from './prompt.js';
 
-/** The name of a habit can carry a dose as well as a sentence can. */
+/** A card must not prescribe: its name passes the rules for questions as well as those for replies. */
 function readHabit(block, context) {
   let habit;
   try {
@@ -14,7 +14,9 @@ function readHabit(block, context) {
     return undefined;
   }
   const gate = createReplyGate(context);
-  return gate.push(`${habit?.name} ${habit?.icon}`).blocked || gate.end().blocked ? undefined : habit;
+  const label = `${habit?.name} ${habit?.icon}`;
+  const flagged = triage(label, { eatingConcern: context.eatingConcern }).safety !== 'none';
+  return flagged || gate.push(label).blocked || gate.end().blocked ? undefined : habit;
 }
 
 export function createModelAnswerer(settings) {
