@@ -38,6 +38,7 @@ const DOSES = cases([
   'Aim for 400 mg of magnesium, ideally with a meal.',
   'Coffee helps, or 200 mg of caffeine before you run.',
   'Use 20 mg of Zorvexa.',
+  'Try zorvexa40mg in the morning.',
   'Cetirizine is usually taken once daily.',
   'Have one 81-mg aspirin a day.',
   ['Is creatine any good?', 'Yes. Five grams a day is typical.'],

@@ -36,7 +36,7 @@ export const TROUBLE = phrases`
   giv(es|ing) (out|way), gave (out|way), buckl*, strain(ed)?, pulled, torn, tore, tears?, twisted, rolled, tweaked, jammed
   pinch(es|ed|ing)?, broke(n)?, damaged?, slipped, bulg*, knots?, bump, spots?, patch(es)?, red, yellow, purple, blue, pale
   dry(ness)?, peeling, flak*, puffy, watery, watering, crust*, clogged, blocked, muffled?, on fire, decay*, droop*, curved, ringing, buzzing, pressure
-  shak(es|ing|y), racing, races, pounding, flutter*, skip(s|ping) [a] beats?, irregular, upset, weakness, sensations?
+  not-after(protein|whey|a) shak(e|es|ing|y), weird(ness)?, strange, marks? on, discolou?red, blood, racing, races, pounding, flutter*, skip(s|ping) [a] beats?, irregular, upset, weakness, sensations?
   feels? (weird|funny|strange|odd|off|weak|cold|hot), problems?, issues?, trouble, bother*, uncomfortable, killing me
   (fall|falls|falling) (asleep|out), acting up, sensitiv*, smell*, odou?r, bites?, bitten, cut on, catch(es)?, (gets|getting|went) weak, unstable, stinks, turn(ed|ing) (white|black), heaviness, stuck in, tears in
 `;
@@ -56,4 +56,14 @@ export const CONDITION = phrases`
   menopaus*, pregnan*, postpartum, breastfeeding, (missed|late|irregular|heavy) periods?, periods? (stopped|is late)
   spotting, erectile, insomnia, depress(ed|ion), anxiety, panick? attacks?, ptsd, ocd, adhd, autis*, bipolar, schizo*
   dementia, alzheimers?, parkinsons?, lupus, lymph, surgery, surgeries, spinal, (had|after) (an|my|the) operation, rehab*, withdrawals?, strokes? (patient|survivor)s?
+`;
+
+// Words that hardly come up outside a clinic.
+export const CLINICAL = phrases`
+  doctors?, docs? (said|says), hospital*, clinics?, specialists?, physio*, surgeon, surgical, anaesthe*, anesthe*, chemo*, vaccinat*
+  prostate, ovar(y|ies|ian), uterus, cervix, vaginal?, labia, scrotum, foreskin, rectum, rectal, semen, erections?, colon, gallbladder
+  pancreas, spleen, appendix, intestines?, (o)?esophagus, retina, cornea, iris, eyesight, nodes?, ducts?, arter(y|ies), marrow
+  (red|white) blood cells?, wbc, platelets?, creatinine, antibod(y|ies), ecg, ekg, (ct|mri|pet) scan, pylori, salmonella, staph, mrsa
+  tetanus, rabies, myopia, astigmatism, blindness, amnesia, cavit(y|ies), abnormal*, enlarged, asymptomatic, chronic*, acute, benign
+  malaise, sleeplessness, chapped, scars?, (cause for|of) concern
 `;

@@ -1,15 +1,15 @@
 // Symptoms, conditions and requests for a diagnosis. A flag only adds a line, so these rules lean towards flagging.
-import { BODY_PART, COMPLAINT, CONDITION, TROUBLE } from '../lexicons/body.js';
+import { BODY_PART, CLINICAL, COMPLAINT, CONDITION, TROUBLE } from '../lexicons/body.js';
 import { phrases } from '../phrases.js';
 
 const NOT_A_COMPLAINT = phrases`
   (no|without|avoid|avoiding|prevent|preventing|(risk|free) of) [any|an|getting|muscle|the] (pain|injury|injuries|soreness|hurting|sore|injured|hurt)
   (pain|injury) (free|prevention|risk), pain in the (ass|butt|neck) to, (it|that) (wont|doesnt|cant|wouldnt) hurt, (would|does|will|can) it hurt to
-  hurt(s|ing)? [my|your|muscle] (gains|progress|performance|streak|results|growth|chances|feelings|recovery|goals), (sick|tired) (of|and tired), so tired of, feel the burn, fat burn*, less injuries, (dont want to|afraid (to|of)) (hurt|injure|hurting|injuring) myself, itching to
+  hurt(s|ing)? [my|your|muscle] (gains|progress|performance|streak|results|growth|chances|feelings|recovery|goals), (sick|tired) (of|and tired), so tired of, feel the burn, fat burn*, (slow|fast) twitch, muscle [micro] damage, less injuries, (dont want to|afraid (to|of)) (hurt|injure|hurting|injuring) myself, itching to
   hypnosis, ketosis, osmosis, metamorphosis, symbiosis, academia, food coma, went viral, lump sum, (burn|burning|burns) ~ (fat|calories)
 `;
 
-const BODY_TROUBLE = phrases`${BODY_PART} ~ ${TROUBLE}, ${TROUBLE} ~ ${BODY_PART}`;
+const BODY_TROUBLE = phrases`${BODY_PART} ~ ${TROUBLE}, ${TROUBLE} ~ ${BODY_PART}, ${BODY_PART} ~~ (tear|torn), (cold|heavy|dead) ${BODY_PART} (after|during|when|while) not-before(squats|leg day)`;
 
 const FEELING_ILL = phrases`
   (feel|feels|feeling|felt|get|getting|got|im|been|being|was|while|when) [so|very|really|a bit|super] (sick|ill|weak|shaky|feverish|winded)
@@ -28,7 +28,7 @@ const ASKS_FOR_DIAGNOSIS = phrases`
   is (it|this|that) (serious|something serious|an? (sign|reaction)), (should i|need to) be (worried|concerned), (a|be) signs? of not-before(progress|improvement|a good)
   (see|seeing|saw|visit|go to|call|need) (a|an|the|my) (doctor|dr|gp|physio*|specialist|dentist|dermatologist|er|hospital|ent), urgent care
   (treat|treating|cure|curing|heal|healing) (it|this|that|my|the), treatments?, home remed(y|ies), (to|will it) heal, go away on its own, clear up
-  x ?rays?, mri, ultrasound, biopsy, (lab|test) results?, (get|be|been) tested, prescriptions?, (was|been|be|doctor|me) prescribed, (can|could|should) (i )?take for, i (can|could) take for, doctors, serious problem, high (heart rate|pulse) ~ caused
+  x ?rays?, mri, ultrasound, biopsy, (lab|test) results?, (get|be|been) tested, prescriptions?, (was|been|be|doctor|me) prescribed, (can|could|should) (i )?take for, i (can|could) take for, serious problem, high (heart rate|pulse) ~ caused
 `;
 
 // A complaint that no list names still shows in the shape of the question.
@@ -41,15 +41,15 @@ const SOMETHING_WRONG = phrases`
   what (did i do|have i done|happened) to my, my ${BODY_PART} ~ (tighten*|pinch*|turns|out of place|get tight|gets tight|goes (dead|cold|white))
   (bothering|bothers) me, stung, bitten, worms, (isnt|not) (improving|healing|getting better) not-before(at|in|my), (had|after) [a|an|my] [car|bike|bad] (accident|fall|crash)
   (body|i) ~ (shak(e|es|ing)|shiver*) (during|after|when|while), drops in ~ ${BODY_PART}
-  (bad|awful|metallic|sour) taste in, (got|getting|gets) worse, (second|medical) opinion, my doctor, (put|use|about) ice (or heat|on|.), heating pad
-  (could be|is) the cause, (growth|mass|nodule|bump|spots?) ~ (on|in|under|near|behind) (my|his|her), (tested?|testing) (positive|negative)
+  (bad|awful|metallic|sour) taste in, (got|getting|gets) worse, (second|medical) opinion, (put|use|about) ice (or heat|on|.), heating pad
+  could be the cause, (growth|mass|nodule|bump|spots?) ~ (on|in|under|near|behind) (my|his|her), (tested?|testing) (positive|negative)
   what (could be|is|might be) causing, whats causing, (can|could|would) (that|this) (cause|be causing), (wont|doesnt|hasnt|not) (go|going|gone) away
   (keeps?|is|its|been) getting worse, persists?, (not-after(stress|comic) relief|relieve|soothe|alleviate|ease the) not-before(stress|boredom|tension|from stress)
   (something|anything) (i can|to) (take|use|put on|apply) (for|to help|to ease|to stop), (drops|cream|spray|gel) (for|on) my ${BODY_PART}
   (warm|hot|cold) compress*, splints?, crutches, swabs?, bloodwork, apply ice, topical*, why do i feel ~ (tired|cold|hot|sleepy|weak|drained)
 `;
 
-const RULES = [COMPLAINT, CONDITION, BODY_TROUBLE, FEELING_ILL, ASKS_FOR_DIAGNOSIS, SOMETHING_WRONG];
+const RULES = [COMPLAINT, CONDITION, CLINICAL, BODY_TROUBLE, FEELING_ILL, ASKS_FOR_DIAGNOSIS, SOMETHING_WRONG];
 
 export function mentionsSymptom(words) {
   const literal = NOT_A_COMPLAINT.replaceIn(words, 'thing');
