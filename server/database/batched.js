@@ -1,10 +1,10 @@
 /**
- * Lets concurrent requests share one trip to the database. Calls that arrive while a batch runs form the
- * next one, so a lone call waits for nothing. `run(items)` gives one result, or promise of one, for each.
+ * Lets concurrent requests share one trip to the database. Calls that arrive while every lane is busy form
+ * the next batch, so a lone call waits for nothing. `run(items)` gives one result, or promise of one, for each.
  */
-export function batched(run, { maxWeight = 200, weigh = () => 1 } = {}) {
+export function batched(run, { lanes = 1, maxWeight = 200, weigh = () => 1 } = {}) {
   const waiting = [];
-  let draining = false;
+  let [busyLanes, scheduled] = [0, false];
 
   function takeBatch() {
     let weight = 0;
@@ -12,22 +12,30 @@ export function batched(run, { maxWeight = 200, weigh = () => 1 } = {}) {
     return waiting.splice(0, end < 0 ? waiting.length : end);
   }
 
-  async function drain() {
+  function schedule() {
+    if (scheduled || busyLanes === lanes || waiting.length === 0) return;
+    scheduled = true;
+    setImmediate(runBatch);
+  }
+
+  async function runBatch() {
     const calls = takeBatch();
+    scheduled = false;
+    busyLanes++;
+    schedule();
     try {
       const results = await run(calls.map((call) => call.item));
       calls.forEach((call, index) => call.resolve(results[index]));
     } catch (error) {
       for (const call of calls) call.reject(error);
     }
-    draining = waiting.length > 0;
-    if (draining) setImmediate(drain);
+    busyLanes--;
+    schedule();
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       waiting.push({ item, resolve, reject });
-      if (!draining) setImmediate(drain);
-      draining = true;
+      schedule();
     });
 }

@@ -3,17 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { dayKey, Ledger, recordKey } from './ledger.js';
 
-/** A table expression of literal rows, whose columns both databases name column1, column2 and so on. */
-const literalRows = (rows) => sql`(values ${sql.join(rows.map((row) => sql`(${sql.join(row)})`))})`;
-
-/** The rows of `table` whose `columns` equal one of `keys`. A cross join keeps SQLite on the table's index. */
-async function findAll(db, table, columns, keys) {
-  if (keys.length === 0) return [];
-  const distinct = [...new Map(keys.map((key) => [key.join(), key])).values()];
-  const matches = columns.map((column, index) => sql.raw(`found.${column} = wanted.column${index + 1}`));
-  const query = sql`select found.* from ${literalRows(distinct)} as wanted cross join ${sql.raw(table)} as found
-    where ${sql.join(matches, sql` and `)} order by found.seq`;
-  return (await query.execute(db)).rows;
+/** Distinct rows as a table, whose columns both databases name column1, column2 and so on. */
+function literalRows(rows) {
+  const distinct = [...new Map(rows.map((row) => [row.join(), row])).values()];
+  return sql`(values ${sql.join(distinct.map((row) => sql`(${sql.join(row)})`))}) as wanted`;
 }
 
 /** For each push: where its account's counter stands, and its cursor if that comes from this history. */
@@ -25,7 +18,7 @@ export async function locate(db, pushes) {
       (select tag from sync_marks where user_id = column1 order by seq desc limit 1) as tag,
       (select max(seq) from records where user_id = column1) as record_seq,
       (select tag from sync_marks where user_id = column1 and seq = cast(column2 as bigint)) as mark_tag
-    from ${wanted} as wanted`.execute(db);
+    from ${wanted}`.execute(db);
   const found = new Map(rows.map((row) => [`${row.userId} ${row.mark}`, row]));
   return pushes.map(({ userId, cursor }) => {
     const { seq, tag, recordSeq, markTag } = found.get(`${userId} ${cursor?.mark ?? 0}`);
@@ -34,29 +27,47 @@ export async function locate(db, pushes) {
   });
 }
 
+// One row for each change: its record, or for a log its habit, its day and whether its id is known.
+// A log needs only to know that its habit is not deleted, so the habit's data is left blank.
+async function readTouchedRows(trx, pushes) {
+  const wanted = pushes.flatMap(({ userId, records, logs }) => [
+    ...records.map(({ type, id }) => [userId, type, id, '', '']),
+    ...logs.map(({ id, data }) => [userId, 'habit', data.habitId, id, data.date]),
+  ]);
+  const { rows } = await sql`
+    select column1 as user_id, column2 as type, column3 as id, column5 as date, records.updated_at,
+      case when column4 = '' then records.data else substr(records.data, 1, 0) end as data,
+      (select id from habit_logs where user_id = column1 and id = column4) as log_id,
+      (select count from habit_days where user_id = column1 and date = column5 and habit_id = column3) as count
+    from ${literalRows(wanted)}
+    left join records on records.user_id = column1 and records.type = column2 and records.id = column3`.execute(trx);
+  return rows;
+}
+
+async function loadUndoneDays(trx, pushes, ledgers) {
+  const undos = pushes.flatMap(({ userId, logs, device }) =>
+    logs.filter(({ data }) => device && data.count < 0).map(({ data }) => ({ userId, ...data })),
+  );
+  if (undos.length === 0) return;
+  for (const undo of undos) ledgers.get(undo.userId).logsByDay.set(dayKey(undo), []);
+  // A cross join keeps SQLite on the index.
+  const { rows } = await sql`
+    select habit_logs.* from ${literalRows(undos.map(({ userId, habitId, date }) => [userId, habitId, date]))}
+    cross join habit_logs where user_id = column1 and habit_id = column2 and date = column3 order by seq`.execute(trx);
+  for (const log of rows) ledgers.get(log.userId).logsByDay.get(dayKey(log)).push(log);
+}
+
 /** Gives a map from account id to ledger. Each push carries its `head`. */
 export async function loadLedgers(trx, pushes) {
   const ledgers = new Map(pushes.map(({ userId, head }) => [userId, new Ledger(userId, head)]));
-  const of = (row) => ledgers.get(row.userId);
-  const logs = pushes.flatMap(({ userId, logs }) => logs.map(({ id, data }) => ({ userId, id, ...data })));
-  const undos = logs.filter((log) => log.count < 0);
-  const dayColumns = ['user_id', 'habit_id', 'date'];
-  const dayOf = (log) => [log.userId, log.habitId, log.date];
-
-  const recordKeys = [
-    ...pushes.flatMap(({ userId, records }) => records.map(({ type, id }) => [userId, type, id])),
-    ...logs.map((log) => [log.userId, 'habit', log.habitId]),
-  ];
-  for (const row of await findAll(trx, 'records', ['user_id', 'type', 'id'], recordKeys)) {
-    of(row).records.set(recordKey(row), row);
+  for (const { userId, date, logId, count, ...record } of await readTouchedRows(trx, pushes)) {
+    const { records, days, logIds } = ledgers.get(userId);
+    if (record.updatedAt && !records.get(recordKey(record))?.data) records.set(recordKey(record), record);
+    if (logId) logIds.add(logId);
+    const day = { habitId: record.id, date, count };
+    if (count !== null) days.set(dayKey(day), day);
   }
-  const logKeys = logs.map((log) => [log.userId, log.id]);
-  for (const row of await findAll(trx, 'habit_logs', ['user_id', 'id'], logKeys)) of(row).logIds.add(row.id);
-  for (const row of await findAll(trx, 'habit_days', dayColumns, logs.map(dayOf))) of(row).days.set(dayKey(row), row);
-  for (const undo of undos) of(undo).logsByDay.set(dayKey(undo), []);
-  for (const row of await findAll(trx, 'habit_logs', dayColumns, undos.map(dayOf))) {
-    of(row).logsByDay.get(dayKey(row)).push(row);
-  }
+  await loadUndoneDays(trx, pushes, ledgers);
   return ledgers;
 }
 

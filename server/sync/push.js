@@ -1,7 +1,7 @@
 // Commits pushes. Those that arrive together share one transaction, and so one wait for the disk;
 // none is answered before its commit.
 import { batched } from '../database/batched.js';
-import { isOutage } from '../database/open.js';
+import { isOutage, isSqlite } from '../database/open.js';
 import { lockAccounts, transact } from '../database/transactions.js';
 import { Ledger } from './ledger.js';
 import { loadLedgers, locate, saveLedgers } from './ledgerStore.js';
@@ -48,7 +48,12 @@ async function lookOnly(db, pushes) {
 
 /** Gives a function from a push to `{ ledger, cursor, rejected }`, where `cursor` is kept only if it is valid. */
 export function createPusher(db) {
-  const write = batched((pushes) => commitTogether(db, pushes), { maxWeight: CHANGES_PER_COMMIT, weigh: sizeOf });
+  const lanes = isSqlite(db) ? 1 : 2;
+  const write = batched((pushes) => commitTogether(db, pushes), {
+    lanes,
+    maxWeight: CHANGES_PER_COMMIT,
+    weigh: sizeOf,
+  });
   const look = batched((pushes) => lookOnly(db, pushes));
   return (push) => (sizeOf(push) > 0 ? write(push) : look(push));
 }

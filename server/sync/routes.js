@@ -21,7 +21,12 @@ const distinct = (rows, keyOf) => [...new Map(rows.map((row) => [keyOf(row), row
 
 export async function syncRoutes(app) {
   const applyPush = createPusher(app.db);
-  const options = { bodyLimit: 2 * 1024 * 1024, schema: { summary: 'Push changes and pull what is new', body } };
+  const options = {
+    // Helmet rebuilds the policy for each request, and JSON has no use for it.
+    helmet: { contentSecurityPolicy: false },
+    bodyLimit: 2 * 1024 * 1024,
+    schema: { summary: 'Push changes and pull what is new', body },
+  };
 
   app.post('/sync', options, async ({ user, body }) => {
     const push = {
