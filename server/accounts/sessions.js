@@ -20,7 +20,7 @@ export const findPair = (db, column, hash) =>
 async function issuePair(trx, row, { sessionId, replaces }, now) {
   if (row.deletionRequestedAt) {
     const message =
-      'This account is being deleted. You can sign up again with this address within 30 days, once it is gone.';
+      'This account is being deleted. That takes up to 30 days; after that, you can sign up again with this address.';
     throw new ApiError(403, 'deletion_pending', message);
   }
   const [token, refreshToken] = [randomToken(), randomToken()];

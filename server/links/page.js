@@ -21,12 +21,12 @@ body { min-height: 100dvh; display: grid; place-items: center; padding: 24px; ba
   font: 16px/1.5 Inter, system-ui, sans-serif }
 main { width: 100%; max-width: 380px }
 svg { display: block; margin-bottom: 32px }
-small { display: block; color: #A1A1AA; font-size: 12px; font-weight: 700; letter-spacing: .12em; text-transform: uppercase }
-h1 { margin: 8px 0 12px; font-size: 36px; font-weight: 800; letter-spacing: -.03em; line-height: 1.1 }
-p { margin-bottom: 32px; color: #A1A1AA }
-a, .code { display: block; margin-top: 12px; padding: 16px; border: 1px solid #2A2A31; border-radius: 16px;
-  background: #16161A; color: inherit; font-weight: 700; text-align: center; text-decoration: none }
-a:first-of-type { border-color: #32D74B; background: #32D74B; color: #0B0B0E }
+small { display: block; color: #B0B5BD; font-size: 12px; font-weight: 700; letter-spacing: .12em; text-transform: uppercase }
+h1 { margin: 8px 0 12px; font-size: 36px; font-weight: 800; letter-spacing: -.03em; line-height: 1.1; text-wrap: balance }
+p { margin-bottom: 32px; text-wrap: pretty; color: #B0B5BD }
+a, .code { display: block; margin-top: 12px; padding: 16px; border: 1px solid #2A2D35; border-radius: 16px;
+  background: #15161A; color: inherit; font-weight: 700; text-align: center; text-decoration: none }
+a:first-of-type { border-color: #34D860; background: #34D860; color: #0B0B0E }
 a:active { opacity: .75 }
 .code { margin: 0 0 24px; border-style: dashed; background: none }
 code { font: 700 22px/1.6 ui-monospace, monospace; letter-spacing: .12em; overflow-wrap: anywhere; user-select: all }`;
@@ -36,7 +36,7 @@ export const PAGE_POLICY = `default-src 'none'; style-src 'unsafe-inline'; scrip
 function heading(kind) {
   const [title, text] = WORDING[kind];
   return `<svg width="64" height="64" viewBox="0 0 64 64" fill="none" stroke-width="6" stroke-linecap="round" stroke-linejoin="round" aria-hidden="true">
-<circle cx="32" cy="32" r="28" stroke="#2A2A31"/><path d="M32 4A28 28 0 1 1 4 32M22 33l7 7 13-15" stroke="#32D74B"/></svg>
+<circle cx="32" cy="32" r="28" stroke="#2A2D35"/><path d="M32 4A28 28 0 1 1 4 32M22 33l7 7 13-15" stroke="#34D860"/></svg>
 <small>Wellness Habit Builder</small><h1>${title}</h1><p>${text}</p>`;
 }
 

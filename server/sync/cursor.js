@@ -24,7 +24,7 @@ export const writeCursor = (head, place) =>
 
 /** Gives nothing for a missing or garbled cursor. */
 export function readCursor(text) {
-  if (!text) return undefined;
+  if (typeof text !== 'string') return undefined;
   try {
     const cursor = cursorSchema.parse(JSON.parse(Buffer.from(text, 'base64url')));
     return cursor.since <= cursor.mark ? cursor : undefined;

@@ -9,7 +9,7 @@ import { createPusher } from './push.js';
 import { toChange } from './records.js';
 
 const body = z.object({
-  cursor: z.string().nullish().catch('garbled'),
+  cursor: z.unknown().optional().describe('Null at first, then the cursor of the last answer'),
   changes: z
     .array(z.unknown())
     .max(LIMITS.syncChanges, `A sync can carry at most ${LIMITS.syncChanges} changes.`)
