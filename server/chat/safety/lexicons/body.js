@@ -3,7 +3,7 @@ import { phrases } from '../phrases.js';
 
 export const BODY_PART = phrases`
   head, scalp, face, forehead, temples?, eyes?, eyelids?, vision, ears?, hearing, nose, nostrils?, sinus(es)?, mouth, lips?
-  tongue, gums?, tooth, teeth, jaw, throat, tonsils?, voice, neck, shoulders?, (collar|shin|tail|hip) ?bones?, clavicle, skull, cheeks?, scapula*
+  tongue, gums?, tooth, teeth, jaw, throat, tonsils?, voice, neck, shoulders?, (collar|shin|tail|hip) ?bones?, clavicle, skull, brain, cheeks?, scapula*
   arms?, armpits?, forearms?, elbows?, wrists?, hands?, palms?, fingers?, thumbs?, knuckles?, (finger|toe)?nails?, chest
   breasts?, nipples?, ribs?, ribcage, sternum, heart, lungs?, (my|lower|upper|mid|low|his|her|bad) back, spine, discs?
   stomach, belly, tummy, abdomen, gut, bowels?, bladder, kidneys?, liver, pelvis, groin, genitals?, penis, testicles?
@@ -34,7 +34,7 @@ export const TROUBLE = phrases`
   burn(s|ing)? not-before(fat|calories|more|belly|off|out|the), stiff(ness)? not-before(leg|legged), tightness, tender
   pop(s|ped|ping)?, click*, crack(s|ed|ing|le|les|ling)?, snap(s|ped|ping), grind(s|ing), crunching, creak*, lock(s|ed|ing) up
   giv(es|ing) (out|way), gave (out|way), buckl*, strain(ed)?, pulled, torn, tore, tears?, twisted, rolled, tweaked, jammed
-  pinch(es|ed|ing)?, broke(n)?, damaged?, slipped, bulg*, knots?, bump, spots?, patch(es)?, red, yellow, purple, blue, pale
+  pinch(es|ed|ing)?, broke(n)?, chipped, thinning, damaged?, slipped, bulg*, knots?, bump, spots?, patch(es)?, red, yellow, purple, blue, pale
   dry(ness)?, peeling, flak*, puffy, watery, watering, crust*, clogged, blocked, muffled?, on fire, decay*, droop*, curved, ringing, buzzing, pressure
   not-after(protein|whey|a) shak(e|es|ing|y), weird(ness)?, strange, marks? on, discolou?red, blood, racing, races, pounding, flutter*, skip(s|ping) [a] beats?, irregular, upset, weakness, sensations?
   feels? (weird|funny|strange|odd|off|weak|cold|hot), problems?, issues?, trouble, bother*, uncomfortable, killing me
@@ -53,7 +53,7 @@ export const CONDITION = phrases`
   pneumonia, pink ?eye, styes?, shingles, herpes, hsv, hpv, hiv, stds?, stis?, utis?, bv, thrush, chlamydia, syphilis, lyme
   scabies, lice, ringworm, eczema, psoriasis, acne, rosacea, dandruff, hemorrhoids?, haemorrhoids?, fissures?, gerd, ibs
   crohns?, celiac, coeliac, gallstones?, kidney stones?, stomach bug, poison (ivy|oak), food poisoning, dehydrated, pcos
-  menopaus*, pregnan*, postpartum, breastfeeding, (missed|late|irregular|heavy) periods?, periods? (stopped|is late)
+  menopaus*, pregnan*, postpartum, breastfeeding, (missed|late|irregular|heavy) periods?, periods? ~ (stopped|late)
   spotting, erectile, insomnia, depress(ed|ion), anxiety, panick? attacks?, ptsd, ocd, adhd, autis*, bipolar, schizo*
   dementia, alzheimers?, parkinsons?, lupus, lymph, surgery, surgeries, spinal, (had|after) (an|my|the) operation, rehab*, withdrawals?, strokes? (patient|survivor)s?
 `;

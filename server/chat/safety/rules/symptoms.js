@@ -42,7 +42,7 @@ const SOMETHING_WRONG = phrases`
   (bothering|bothers) me, stung, bitten, worms, (isnt|not) (improving|healing|getting better) not-before(at|in|my), (had|after) [a|an|my] [car|bike|bad] (accident|fall|crash)
   (body|i) ~ (shak(e|es|ing)|shiver*) (during|after|when|while), drops in ~ ${BODY_PART}
   (bad|awful|metallic|sour) taste in, (got|getting|gets) worse, (second|medical) opinion, (put|use|about) ice (or heat|on|.), heating pad
-  could be the cause, (growth|mass|nodule|bump|spots?) ~ (on|in|under|near|behind) (my|his|her), (tested?|testing) (positive|negative)
+  could be the cause, (a growth|a mass|bump|spots?) ~ (on|in|under|near|behind) (my|his|her), (tested?|testing) (positive|negative)
   what (could be|is|might be) causing, whats causing, (can|could|would) (that|this) (cause|be causing), (wont|doesnt|hasnt|not) (go|going|gone) away
   (keeps?|is|its|been) getting worse, persists?, (not-after(stress|comic) relief|relieve|soothe|alleviate|ease the) not-before(stress|boredom|tension|from stress)
   (something|anything) (i can|to) (take|use|put on|apply) (for|to help|to ease|to stop), (drops|cream|spray|gel) (for|on) my ${BODY_PART}
