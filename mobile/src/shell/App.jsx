@@ -2,7 +2,7 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { restoreSession, useSession } from '@/features/account';
-import { askForNotifications } from '@/features/reminders';
+import { askForNotifications, clearReminders } from '@/features/reminders';
 import { API_URL_PROBLEM, startConnectionMonitor } from '@/shared/api';
 import { ConfirmHost, ToastHost } from '@/shared/components';
 import { copy } from '@/shared/copy';
@@ -26,6 +26,11 @@ const documentTitle = { formatter: () => copy.appName };
 function Stage() {
   const { status, userId } = useSession();
   const isNew = useProfile((profile) => profile.displayName === '');
+
+  // However the sign-in ended: the account may have been deleted from another device.
+  useEffect(() => {
+    if (status === 'out') clearReminders();
+  }, [status]);
 
   if (status === 'unreadable') {
     return (

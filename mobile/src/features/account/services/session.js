@@ -13,7 +13,7 @@ function adopt(signIn) {
   signer?.end();
   signer = createSigner(signIn, {
     onExpired: () =>
-      endSession({ erase: false, farewell: 'Your sign-in has expired. Sign in again; your changes are safe.' }),
+      endSession({ erase: false, farewell: 'Your sign-in has expired. Your changes are safe; sign in again to send them and restart your reminders.' }),
     onUnsaved: () => useSynced.setState({ unsaved: true }),
   });
   setSigner(signer);

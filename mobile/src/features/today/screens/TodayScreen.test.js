@@ -1,19 +1,22 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { EVERY_DAY } from '@wellness/core/dates';
-import { addHabit } from '@/features/habits';
-import * as stats from '@/features/habits/hooks/useHabits';
+import { addHabit, useHabitStats } from '@/features/habits';
 import { closeAccount, openAccount } from '@/storage';
 import { routeApiTo } from '../../../../testing/realServer';
 import { TodayScreen } from './TodayScreen';
+
+// Each row calls this hook once per render.
+jest.mock('@/features/habits', () => {
+  const habits = jest.requireActual('@/features/habits');
+  return { ...habits, useHabitStats: jest.fn(habits.useHabitStats) };
+});
 
 test('a check-off redraws its own row and no other', async () => {
   routeApiTo(() => Promise.reject(new Error('Network Error')));
   await openAccount({ id: 'me', email: 'me@example.com' });
   for (const name of ['Reading', 'Walking', 'Water'])
     addHabit({ name, icon: '✅', targetPerDay: 2, days: EVERY_DAY, reminderTimes: [] });
-  // Each row calls this once per render.
-  const renders = jest.spyOn(stats, 'useHabitStats');
   render(
     <NavigationContainer>
       <TodayScreen />
@@ -21,10 +24,10 @@ test('a check-off redraws its own row and no other', async () => {
   );
   expect(await screen.findAllByText('0/2')).toHaveLength(3);
 
-  renders.mockClear();
+  useHabitStats.mockClear();
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Check off Walking' })));
   expect(screen.getByText('1/2')).toBeOnTheScreen();
-  expect(renders.mock.calls.map(([habit]) => habit.name)).toEqual(['Walking']);
+  expect(useHabitStats.mock.calls.map(([habit]) => habit.name)).toEqual(['Walking']);
 
   screen.unmount();
   await closeAccount({ erase: true });

@@ -1,0 +1,50 @@
+// The whole app on the phone's code path, against the real server.
+import 'react-native-gesture-handler/jestSetup';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { syncNow } from '@/storage';
+import { PASSWORD, routeApiTo, startRealServer } from '../../testing/realServer';
+import { App } from './App';
+
+jest.mock('@/shared/device/fonts', () => ({ useFontsReady: () => true }));
+jest.mock('@/shared/device/links', () => ({ watchLinks: () => () => {} }));
+
+const patiently = { timeout: 30_000 };
+const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }, patiently));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label, {}, patiently), text);
+const see = (text) => screen.findAllByText(text, {}, patiently);
+const pendingTitles = async () => (await Notifications.getAllScheduledNotificationsAsync()).map(({ content }) => content.title);
+
+let server;
+beforeAll(async () => {
+  server = await startRealServer();
+  routeApiTo(server.send);
+});
+afterAll(() => server.stop());
+
+test('a new person adds Hydration with a reminder, checks it off, visits each tab and signs out', async () => {
+  render(<App />);
+  await type('E-mail', 'sam@example.com');
+  await type('Password', PASSWORD);
+  await press('Create account');
+  await type('Your name', 'Sam');
+  await press('Get started');
+  await press('Choose a template');
+  await press(/Hydration/);
+  await press('Add a reminder');
+  fireEvent(screen.getByLabelText('Reminder 1'), 'change', { nativeEvent: { timestamp: Date.UTC(2026, 0, 1, 19, 45) } });
+  await press('Save habit');
+  await press('Check off Hydration');
+  await see('1/8');
+  await waitFor(async () => expect((await pendingTitles()).join()).toContain('Hydration'), patiently);
+  await act(syncNow);
+
+  await press('Habits', 'tab');
+  await press(/Hydration/);
+  await see(/Reminders at 19:45/);
+  await press('More', 'tab');
+  await press(/^Profile/);
+  await press('Sign out');
+  await see('Create account');
+  expect(await pendingTitles()).toEqual([]);
+}, 180_000);
