@@ -5,6 +5,7 @@ import { accents, flow } from '@/shared/theme';
 // In order: Mindfulness, Games, Insights, Friends, Store, Profile.
 const PLACES = [
   { screen: 'Friends', icon: 'Users', accent: accents.pink, detail: 'Invites, cheers and shared routines' },
+  { screen: 'Store', icon: 'ShoppingBag', accent: accents.coral, detail: 'Activewear and wellness gear' },
   { screen: 'Profile', icon: 'User', accent: accents.violet, detail: 'Your details, notifications and Pro' },
 ];
 

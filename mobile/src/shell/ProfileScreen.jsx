@@ -1,9 +1,11 @@
 import { AccountSettings } from '@/features/account/components/AccountSettings';
+import { DeleteAccount } from '@/features/account/components/DeleteAccount';
 import { ProSettings } from '@/features/pro';
 import { ReminderSettings } from '@/features/reminders';
+import { SupportRow } from '@/features/support/components/SupportRow';
 import { ActionButton, ActionError, Page, Section } from '@/shared/components';
 import { useAction } from '@/shared/hooks/useAction';
-import { askAndSignOut } from './signOut';
+import { askAndSignOut, signOut } from './signOut';
 
 export function ProfileScreen() {
   const leave = useAction(askAndSignOut);
@@ -12,9 +14,11 @@ export function ProfileScreen() {
       <AccountSettings />
       <ReminderSettings />
       <ProSettings />
+      <SupportRow />
       <Section label="Account">
         <ActionError action={leave} />
         <ActionButton quiet icon="LogOut" label="Sign out" busy={leave.busy} onPress={leave.run} />
+        <DeleteAccount signOut={signOut} />
       </Section>
     </Page>
   );

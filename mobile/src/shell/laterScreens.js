@@ -15,6 +15,12 @@ import { RoutineScreen } from '@/features/routines/screens/RoutineScreen';
 import { RoutinesScreen } from '@/features/routines/screens/RoutinesScreen';
 import { RoutineTemplateScreen } from '@/features/routines/screens/RoutineTemplateScreen';
 import { ShareRoutineScreen } from '@/features/routines/screens/ShareRoutineScreen';
+import { CartScreen } from '@/features/store/screens/CartScreen';
+import { CheckoutScreen } from '@/features/store/screens/CheckoutScreen';
+import { OrderScreen } from '@/features/store/screens/OrderScreen';
+import { OrdersScreen } from '@/features/store/screens/OrdersScreen';
+import { ProductScreen } from '@/features/store/screens/ProductScreen';
+import { StoreScreen } from '@/features/store/screens/StoreScreen';
 import { MoreScreen } from './MoreScreen';
 import { ProfileScreen } from './ProfileScreen';
 
@@ -36,5 +42,11 @@ export const laterScreens = {
   ImportRoutine: () => ImportRoutineScreen,
   Friends: () => FriendsScreen,
   More: () => MoreScreen,
+  Store: () => StoreScreen,
+  Product: () => ProductScreen,
+  Cart: () => CartScreen,
+  Checkout: () => CheckoutScreen,
+  Order: () => OrderScreen,
+  Orders: () => OrdersScreen,
   Profile: () => ProfileScreen,
 };

@@ -20,6 +20,12 @@ export const PUSHED = [
   'OwnShares',
   'ImportRoutine',
   'Friends',
+  'Store',
+  'Product',
+  'Cart',
+  'Checkout',
+  'Order',
+  'Orders',
   'Profile',
 ];
 

@@ -17,6 +17,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Copy from 'lucide-react-native/icons/copy';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Crown from 'lucide-react-native/icons/crown';
 import Download from 'lucide-react-native/icons/download';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
@@ -34,6 +35,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
+import Package from 'lucide-react-native/icons/package';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
@@ -74,6 +76,7 @@ const glyphs = {
   CloudOff,
   CloudUpload,
   Copy,
+  CreditCard,
   Crown,
   Download,
   Dumbbell,
@@ -91,6 +94,7 @@ const glyphs = {
   MessageCircle,
   Minus,
   Moon,
+  Package,
   Pause,
   Pencil,
   Play,

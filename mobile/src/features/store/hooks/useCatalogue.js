@@ -1,0 +1,3 @@
+import { useRemote } from '@/storage';
+
+export const useCatalogue = () => useRemote('/products', { keep: true });

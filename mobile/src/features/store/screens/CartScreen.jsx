@@ -1,0 +1,59 @@
+import { useOnline } from '@/shared/api';
+import { ActionButton, Busy, Notice, OfflineNotice, Page, Placeholder, RemoteView } from '@/shared/components';
+import { CartLine } from '../components/CartLine';
+import { TotalRow } from '../components/Receipt';
+import { useCatalogue } from '../hooks/useCatalogue';
+import { useUnansweredOrder } from '../hooks/useUnansweredOrder';
+import { useCart } from '../services/cart';
+import { reviewCart } from '../utils/cartRules';
+
+function CheckOut({ review: { problem, quote }, takesCards, onPress }) {
+  const online = useOnline();
+  return (
+    <>
+      {quote ? <TotalRow of={quote} /> : <Notice tone="warning" title={problem} />}
+      <OfflineNotice text="Your cart is saved. Reconnect to check out." />
+      {!takesCards && <Notice title="Checkout is unavailable" text="This store does not take card payments yet." />}
+      <ActionButton label="Check out" disabled={!quote || !online || !takesCards} onPress={onPress} />
+    </>
+  );
+}
+
+export function CartScreen({ navigation }) {
+  const cart = useCart();
+  const remote = useCatalogue();
+  const unanswered = useUnansweredOrder();
+  const filled = cart?.lines.length > 0;
+  const review = filled && remote.data && reviewCart(cart.lines, remote.data.products);
+  const checkOut = () => navigation.navigate('Checkout', { quote: review.quote });
+
+  return (
+    <Page
+      back
+      title="Your cart"
+      footer={review && <CheckOut review={review} takesCards={remote.data.takesCards} onPress={checkOut} />}
+    >
+      {unanswered?.status === 'pending' && (
+        <Notice title="Your last payment is being confirmed" text="Checking out again will not charge you twice." />
+      )}
+      {unanswered?.status === 'failed' && (
+        <Notice tone="error" title={unanswered.failure} text="You were not charged." />
+      )}
+      {!cart && <Busy />}
+      {filled && (
+        <RemoteView remote={remote}>
+          {() => review.items.map((item) => <CartLine key={item.sku} item={item} />)}
+        </RemoteView>
+      )}
+      {cart && !filled && (
+        <Placeholder
+          icon="ShoppingBag"
+          title="Your cart is empty"
+          detail="What you add waits here until you check out."
+        >
+          <ActionButton label="Browse the store" onPress={() => navigation.popTo('Store')} />
+        </Placeholder>
+      )}
+    </Page>
+  );
+}
