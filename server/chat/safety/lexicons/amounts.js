@@ -1,8 +1,9 @@
 import { phrases } from '../phrases.js';
 
 export const NUMBER = phrases`
-  _?\\d+(_\\d+)?, one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, (thir|four|fif|six|seven|eigh|nine)teen
-  (twen|thir|for|fif|six|seven|eigh|nine)ty, hundred, thousand, billion, dozen, half, quarter, couple
+  _?\\d+(_\\d+)?, one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve
+  (thir|four|fif|six|seven|eigh|nine)teen, (twen|thir|for|fif|six|seven|eigh|nine)ty, hundred, thousand, billion, dozen
+  half, quarter, couple
 `;
 
 export const MEDICINE = phrases`MEDICINE`;

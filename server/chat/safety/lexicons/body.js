@@ -2,68 +2,79 @@
 import { phrases } from '../phrases.js';
 
 export const BODY_PART = phrases`
-  head, scalp, face, forehead, temples?, eyes?, eyelids?, vision, ears?, hearing, nose, nostrils?, sinus(es)?, mouth, lips?
-  tongue, gums?, tooth, teeth, jaw, throat, tonsils?, voice, neck, shoulders?, (collar|shin|tail|hip) ?bones?, clavicle, skull, brain, cheeks?, scapula*
-  arms?, armpits?, forearms?, elbows?, wrists?, hands?, palms?, fingers?, thumbs?, knuckles?, (finger|toe)?nails?, chest
-  breasts?, nipples?, ribs?, ribcage, sternum, heart, lungs?, (my|lower|upper|mid|low|his|her|bad) back, spine, discs?
-  stomach, belly, tummy, abdomen, gut, bowels?, bladder, kidneys?, liver, pelvis, groin, genitals?, penis, testicles?
-  vagina, anus, butt(ocks?)?, hips?, legs?, thighs?, knees?, kneecaps?, patella*, shins?, calf, calves, ankles?, foot, feet, heels?
-  arch(es)?, toes?, skin, hair, joints?, bones?, tendons?, ligaments?, nerves?, veins?, glands?, achilles, rotator cuff
-  hamstrings?, quad(s|riceps?)?, glutes?, biceps?, triceps?, pec(s|torals?)?, lats?, traps?, delt(s|oids?)?, muscles?
-  soleus, adductors?, flexors?, piriformis, psoas, rhomboids?, sacrum, coccyx, diaphragm
+  head, scalp, face, forehead, temples?, eyes?, eyelids?, vision, ears?, hearing, nose, nostrils?, sinus(es)?, mouth
+  lips?, tongue, gums?, tooth, teeth, jaw, throat, tonsils?, voice, neck, shoulders?, (collar|shin|tail|hip) ?bones?
+  clavicle, skull, brain, cheeks?, scapula*, arms?, armpits?, forearms?, elbows?, wrists?, hands?, palms?, fingers?
+  thumbs?, knuckles?, (finger|toe)?nails?, chest, breasts?, nipples?, ribs?, ribcage, sternum, heart, lungs?
+  (my|lower|upper|mid|low|his|her|bad) back, spine, discs?, stomach, belly, tummy, abdomen, gut, bowels?, bladder
+  kidneys?, liver, pelvis, groin, genitals?, penis, testicles?, vagina, anus, butt(ocks?)?, hips?, legs?, thighs?
+  knees?, kneecaps?, patella*, shins?, calf, calves, ankles?, foot, feet, heels?, arch(es)?, toes?, skin, hair, joints?
+  bones?, tendons?, ligaments?, nerves?, veins?, glands?, achilles, rotator cuff, hamstrings?, quad(s|riceps?)?, glutes?
+  biceps?, triceps?, pec(s|torals?)?, lats?, traps?, delt(s|oids?)?, muscles?, soleus, adductors?, flexors?, piriformis
+  psoas, rhomboids?, sacrum, coccyx, diaphragm
 `;
 
 // A symptom wherever it appears.
 export const COMPLAINT = phrases`
-  pain(s|ful|fully)?, hurt(s|ing)?, ach(e|es|ed|ing|y|ey), (head|back|stomach|tummy|ear|tooth|belly)aches?, sore(s|ness)?
-  agony, discomfort, tenderness, throb*, sting(s|ing), stabbing, twinges?, cramp(s|ed|ing)?, spasm*, twitch*, tremors?
-  trembl*, numb(ness|ed|ing)?, tingl*, pins and needles, swell(s|ed|ing)?, swollen, inflam*, bruis*, bleed*, bled, bloody
-  (re)?injur*, sprain*, fractur*, dislocat*, ruptur*, herniat*, impinge*, (side|a) stitch(es)?, shin splints?, whiplash
-  dizz*, light ?headed*, vertigo, woozy, faint(ing|ness|s)?, (pass|passing|blacking) out, blackouts, blurr*
-  naus*, queasy, vomit*, puk(e|ed|ing), (throw|throws|throwing|threw) up, diarrh*, constipat*, bloat*, heartburn, reflux
-  indigestion, gassy, flatulen*, burp(s|ing)?, belch*, drool*, mucous, outbreaks?, (hearing|vision|sight) loss, loss of (hearing|vision|feeling|balance), fever*, chills, (night|cold) sweats, hot fl(a|u)shes, cough*, sneez*, wheez*
-  congest*, phlegm, mucus, (runny|stuffy|blocked) nose, hoarse*, drainage, nosebleeds?, short(ness)? of breath, breathless*
-  rash(es)?, itch*, hives, redness, irritat(ion|ed|ing), chok(ed|es|ing) (on|when|while), blisters?, pimples?, lumps?, bumps, moles?, warts?, boils, pus
-  scab(s|bing)?, wounds?, lesions?, discharge, discolo*, chafing, sun ?burn*, shivering, nodules?, palsy, post ?nasal drip, palpitations?, fatigued?, letharg*
-  drows*, exhaustion, tiredness, brain fog, memory loss, hair loss, snor(e|es|ing), urin*, pee(ing)?, stools?, poop*, bowel movements?
-  symptom*, side effects?, sickness, unwell, illness*, ailments?, flare ups?, limp(ing)?, paraly*, hallucinat*
+  pain(s|ful|fully)?, hurt(s|ing)?, ach(e|es|ed|ing|y|ey), (head|back|stomach|tummy|ear|tooth|belly)aches?
+  sore(s|ness)?, agony, discomfort, tenderness, throb*, sting(s|ing), stabbing, twinges?, cramp(s|ed|ing)?, spasm*
+  twitch*, tremors?, trembl*, numb(ness|ed|ing)?, tingl*, pins and needles, swell(s|ed|ing)?, swollen, inflam*, bruis*
+  bleed*, bled, bloody, (re)?injur*, sprain*, fractur*, dislocat*, ruptur*, herniat*, impinge*, (side|a) stitch(es)?
+  shin splints?, whiplash, dizz*, light ?headed*, vertigo, woozy, faint(ing|ness|s)?, (pass|passing|blacking) out
+  blackouts, blurr*, naus*, queasy, vomit*, puk(e|ed|ing), (throw|throws|throwing|threw) up, diarrh*, constipat*, bloat*
+  heartburn, reflux, indigestion, gassy, flatulen*, burp(s|ing)?, belch*, drool*, mucous, outbreaks?
+  (hearing|vision|sight) loss, loss of (hearing|vision|feeling|balance), fever*, chills, (night|cold) sweats
+  hot fl(a|u)shes, cough*, sneez*, wheez*, congest*, phlegm, mucus, (runny|stuffy|blocked) nose, hoarse*, drainage
+  nosebleeds?, short(ness)? of breath, breathless*, rash(es)?, itch*, hives, redness, irritat(ion|ed|ing)
+  chok(ed|es|ing) (on|when|while), blisters?, pimples?, lumps?, bumps, moles?, warts?, boils, pus, scab(s|bing)?
+  wounds?, lesions?, discharge, discolo*, chafing, sun ?burn*, shivering, nodules?, palsy, post ?nasal drip
+  palpitations?, fatigued?, letharg*, drows*, exhaustion, tiredness, brain fog, memory loss, hair loss, snor(e|es|ing)
+  urin*, pee(ing)?, stools?, poop*, bowel movements?, symptom*, side effects?, sickness, unwell, illness*, ailments?
+  flare ups?, limp(ing)?, paraly*, hallucinat*
 `;
 
 // A symptom only when it is said of a body part.
 export const TROUBLE = phrases`
   burn(s|ing)? not-before(fat|calories|more|belly|off|out|the), stiff(ness)? not-before(leg|legged), tightness, tender
-  pop(s|ped|ping)?, click*, crack(s|ed|ing|le|les|ling)?, snap(s|ped|ping), grind(s|ing), crunching, creak*, lock(s|ed|ing) up
-  giv(es|ing) (out|way), gave (out|way), buckl*, strain(ed)?, pulled, torn, tore, tears?, twisted, rolled, tweaked, jammed
-  pinch(es|ed|ing)?, broke(n)?, chipped, thinning, damaged?, slipped, bulg*, knots?, bump, spots?, patch(es)?, red, yellow, purple, blue, pale
-  dry(ness)?, peeling, flak*, puffy, watery, watering, crust*, clogged, blocked, muffled?, on fire, decay*, droop*, curved, ringing, buzzing, pressure
-  not-after(protein|whey|a) shak(e|es|ing|y), weird(ness)?, strange, marks? on, discolou?red, blood, racing, races, pounding, flutter*, skip(s|ping) [a] beats?, irregular, upset, weakness, sensations?
+  pop(s|ped|ping)?, click*, crack(s|ed|ing|le|les|ling)?, snap(s|ped|ping), grind(s|ing), crunching, creak*
+  lock(s|ed|ing) up, giv(es|ing) (out|way), gave (out|way), buckl*, strain(ed)?, pulled, torn, tore, tears?, twisted
+  rolled, tweaked, jammed, pinch(es|ed|ing)?, broke(n)?, chipped, thinning, damaged?, slipped, bulg*, knots?, bump
+  spots?, patch(es)?, red, yellow, purple, blue, pale, dry(ness)?, peeling, flak*, puffy, watery, watering, crust*
+  clogged, blocked, muffled?, on fire, decay*, droop*, curved, ringing, buzzing, pressure
+  not-after(protein|whey|a) shak(e|es|ing|y), weird(ness)?, strange, marks? on, discolou?red, blood, racing, races
+  pounding, flutter*, skip(s|ping) [a] beats?, irregular, upset, weakness, sensations?
   feels? (weird|funny|strange|odd|off|weak|cold|hot), problems?, issues?, trouble, bother*, uncomfortable, killing me
-  (fall|falls|falling) (asleep|out), acting up, sensitiv*, smell*, odou?r, bites?, bitten, cut on, catch(es)?, (gets|getting|went) weak, unstable, stinks, turn(ed|ing) (white|black), heaviness, stuck in, tears in
+  (fall|falls|falling) (asleep|out), acting up, sensitiv*, smell*, odou?r, bites?, bitten, cut on, catch(es)?
+  (gets|getting|went) weak, unstable, stinks, turn(ed|ing) (white|black), heaviness, stuck in, tears in
 `;
 
 export const CONDITION = phrases`
   *(itis|osis|iasis|emia|algia|opathy|plasia|rrhea|rrhoea|pnea|pnoea|cardia|thyroidism|coma|noma|phoma|uria|ectomy|oscopy)
   diseases?, disorders?, syndromes?, infect*, (medical|health|heart|skin|chronic) (condition|problem|issue)s?, deficien*
-  virus*, viral, bacterial, fung(al|us), contagious, bacteria not-before(in), chickenpox, measles, toxicity, parasit*, allerg*, intoleran(t|ce), cancer*, tumou?rs?, cysts?, polyps?
-  ulcers?, hernias?, abscess*, clots?, (pre)?diabet*, asthma*, copd, stuttering, infertil*, incontinen*, ejaculation, hyper(tension|tensive), hypo(tension|glyc*|thyroid|thermia)
-  blood (pressure|sugar|tests?|work|in), high cholesterol, thyroid, ha?emoglobin, low (glucose|iron), embolism, miscarriages?, malaria, transplants?, anemic, anaemic, arrhythmia, afib, murmur, angina
+  virus*, viral, bacterial, fung(al|us), contagious, bacteria not-before(in), chickenpox, measles, toxicity, parasit*
+  allerg*, intoleran(t|ce), cancer*, tumou?rs?, cysts?, polyps?, ulcers?, hernias?, abscess*, clots?, (pre)?diabet*
+  asthma*, copd, stuttering, infertil*, incontinen*, ejaculation, hyper(tension|tensive)
+  hypo(tension|glyc*|thyroid|thermia), blood (pressure|sugar|tests?|work|in), high cholesterol, thyroid, ha?emoglobin
+  low (glucose|iron), embolism, miscarriages?, malaria, transplants?, anemic, anaemic, arrhythmia, afib, murmur, angina
   migraines?, epilep*, concussion, sciatica, gout, arthritic, tennis elbow, (runners|jumpers) knee, frozen shoulder
-  carpal tunnel, plantar, bunions?, flat feet, acl, mcl, meniscus, labrum, it band, itbs, rsi, tmj, tinnitus, flu, influenza
-  covid, (a|common|head|chest) cold not-before(shower|bath|plunge|day|morning|drink|room|water|climate), colds, strep, mono
-  pneumonia, pink ?eye, styes?, shingles, herpes, hsv, hpv, hiv, stds?, stis?, utis?, bv, thrush, chlamydia, syphilis, lyme
-  scabies, lice, ringworm, eczema, psoriasis, acne, rosacea, dandruff, hemorrhoids?, haemorrhoids?, fissures?, gerd, ibs
-  crohns?, celiac, coeliac, gallstones?, kidney stones?, stomach bug, poison (ivy|oak), food poisoning, dehydrated, pcos
-  menopaus*, pregnan*, postpartum, breastfeeding, (missed|late|irregular|heavy) periods?, periods? ~ (stopped|late)
-  spotting, erectile, insomnia, depress(ed|ion), anxiety, panick? attacks?, ptsd, ocd, adhd, autis*, bipolar, schizo*
-  dementia, alzheimers?, parkinsons?, lupus, lymph, surgery, surgeries, spinal, (had|after) (an|my|the) operation, rehab*, withdrawals?, strokes? (patient|survivor)s?
+  carpal tunnel, plantar, bunions?, flat feet, acl, mcl, meniscus, labrum, it band, itbs, rsi, tmj, tinnitus, flu
+  influenza, covid, (a|common|head|chest) cold not-before(shower|bath|plunge|day|morning|drink|room|water|climate)
+  colds, strep, mono, pneumonia, pink ?eye, styes?, shingles, herpes, hsv, hpv, hiv, stds?, stis?, utis?, bv, thrush
+  chlamydia, syphilis, lyme, scabies, lice, ringworm, eczema, psoriasis, acne, rosacea, dandruff, hemorrhoids?
+  haemorrhoids?, fissures?, gerd, ibs, crohns?, celiac, coeliac, gallstones?, kidney stones?, stomach bug
+  poison (ivy|oak), food poisoning, dehydrated, pcos, menopaus*, pregnan*, postpartum, breastfeeding
+  (missed|late|irregular|heavy) periods?, periods? ~ (stopped|late), spotting, erectile, insomnia, depress(ed|ion)
+  anxiety, panick? attacks?, ptsd, ocd, adhd, autis*, bipolar, schizo*, dementia, alzheimers?, parkinsons?, lupus, lymph
+  surgery, surgeries, spinal, (had|after) (an|my|the) operation, rehab*, withdrawals?, strokes? (patient|survivor)s?
 `;
 
 // Words that hardly come up outside a clinic.
 export const CLINICAL = phrases`
-  doctors?, docs? (said|says), hospital*, clinics?, specialists?, physio*, surgeon, surgical, anaesthe*, anesthe*, chemo*, vaccinat*
-  prostate, ovar(y|ies|ian), uterus, cervix, vaginal?, labia, scrotum, foreskin, rectum, rectal, semen, erections?, colon, gallbladder
-  pancreas, spleen, appendix, intestines?, (o)?esophagus, retina, cornea, iris, eyesight, nodes?, ducts?, arter(y|ies), marrow
-  (red|white) blood cells?, wbc, platelets?, creatinine, antibod(y|ies), ecg, ekg, (ct|mri|pet) scan, pylori, salmonella, staph, mrsa
-  tetanus, rabies, myopia, astigmatism, blindness, amnesia, cavit(y|ies), abnormal*, enlarged, asymptomatic, chronic*, acute, benign
-  malaise, sleeplessness, chapped, scars?, (cause for|of) concern
+  doctors?, docs? (said|says), hospital*, clinics?, specialists?, physio*, surgeon, surgical, anaesthe*, anesthe*
+  chemo*, vaccinat*, prostate, ovar(y|ies|ian), uterus, cervix, vaginal?, labia, scrotum, foreskin, rectum, rectal
+  semen, erections?, colon, gallbladder, pancreas, spleen, appendix, intestines?, (o)?esophagus, retina, cornea, iris
+  eyesight, nodes?, ducts?, arter(y|ies), marrow, (red|white) blood cells?, wbc, platelets?, creatinine, antibod(y|ies)
+  ecg, ekg, (ct|mri|pet) scan, pylori, salmonella, staph, mrsa, tetanus, rabies, myopia, astigmatism, blindness, amnesia
+  cavit(y|ies), abnormal*, enlarged, asymptomatic, chronic*, acute, benign, malaise, sleeplessness, chapped, scars?
+  (cause for|of) concern
 `;

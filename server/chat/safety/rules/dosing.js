@@ -3,7 +3,9 @@ import { DOSE_UNIT, FREQUENCY, KITCHEN_UNIT, MEDICINE, NUMBER, SUBSTANCE } from 
 import { ACTIVITY, EVERYDAY, FOOD } from '../lexicons/everyday.js';
 import { phrases } from '../phrases.js';
 
-const TAKE = phrases`take, taking, taken, use, using, used, apply, applying, applied, give, inject*, consum*, ingest*, pop, chew, spray`;
+const TAKE = phrases`
+  take, taking, taken, use, using, used, apply, applying, applied, give, inject*, consum*, ingest*, pop, chew, spray
+`;
 const HOW_MUCH = phrases`how (much|many|often|frequently), (what|which) (amount|quantity|strength)`;
 
 const DOSE_WORD = phrases`(mega|micro|under)?dos(e|es|ed|age|ages|ing) not-before(off), posology, titrat*`;
@@ -15,28 +17,38 @@ const DOSE_AS_NOUN = phrases`
 `;
 const DOSE_OF_LIFE = phrases`
   ${DOSE_WORD} [and frequency|level] [or level] of [the|daily] [aerobic|morning] (${EVERYDAY}|motivation|inspiration|positivity|calm|joy|reality|humou?r|dopamine|radiation|tabata)
-  ${ACTIVITY} ${DOSE_WORD}, (how|what|why|when|where|much|long) dose (it|this|that|the|a|my|one|${EVERYDAY}|${SUBSTANCE} (do|work|take|help)), in small doses
+  ${ACTIVITY} ${DOSE_WORD}
+  (how|what|why|when|where|much|long) dose (it|this|that|the|a|my|one|${EVERYDAY}|${SUBSTANCE} (do|work|take|help))
+  in small doses
 `;
 
 // What a food holds or a product costs is no dose.
 const CONTENT_OR_PRICE = phrases`
-  how (much|many) ~~ (is|are) [there] in, how (much|many) NUTRIENT ~ in ~ ${FOOD}, how (much|many) ~~ (does|do) ~ (have|contain|provide|cost|produce|make|weigh)
+  how (much|many) ~~ (is|are) [there] in, how (much|many) NUTRIENT ~ in ~ ${FOOD}
+  how (much|many) ~~ (does|do) ~ (have|contain|provide|cost|produce|make|weigh)
   (${SUBSTANCE}|${DOSE_UNIT}) (in|from) [a|an|one|the] [cup of|glass of|serving of] [green|black|raw|cooked] ${FOOD}
   (foods?|sources?|fruits?|vegetables?) ~ (of|with|in|have|contain*|for) ~ NUTRIENT, (costs?|price|spend)
   (low|reduced) sodium, (which|what) ~~ (has|have|contains?) the (highest|most|lowest|least)
   ${FOOD} ~ (has|have|contains?) ~ NUTRIENT
 `;
 
-const DESCRIBED = phrases`childrens, liquid, l, beta, pure, oral, turmeric, green tea, garlic, ginger, cranberry, root, seed, herbal, cough, allergy, cold`;
+const DESCRIBED = phrases`
+  childrens, liquid, l, beta, pure, oral, turmeric, green tea, garlic, ginger, cranberry, root, seed, herbal, cough
+  allergy, cold
+`;
 const AMOUNT_OF_SUBSTANCE = phrases`
   how (much|many) [more|extra|of|daily|${KITCHEN_UNIT}|servings] [of] [a|the|this|that|these|my|each] [${DESCRIBED}] ${SUBSTANCE}
-  ${HOW_MUCH} ~~ ${TAKE} ~ ${SUBSTANCE}, ${SUBSTANCE} ~ [.] [if so] how (much|many|often), ${HOW_MUCH} ~ ${SUBSTANCE} ~ (should|can|do|to|per|a day|daily)
+  ${HOW_MUCH} ~~ ${TAKE} ~ ${SUBSTANCE}, ${SUBSTANCE} ~ [.] [if so] how (much|many|often)
+  ${HOW_MUCH} ~ ${SUBSTANCE} ~ (should|can|do|to|per|a day|daily)
   (amounts?|quantity|intake|limit|allowance|requirements?|rda|maximum|max|minimum|safe levels?) (of|for|on) [daily] ${SUBSTANCE}
-  ${SUBSTANCE} (intake|amount)s? (per|a day|limit|.), \\d\\d+ of ${SUBSTANCE}, (whole|half a|half the|half of the|split the|extra|next|second) MEDICINE
+  ${SUBSTANCE} (intake|amount)s? (per|a day|limit|.), \\d\\d+ of ${SUBSTANCE}
+  (whole|half a|half the|half of the|split the|extra|next|second) MEDICINE
   (go|going|move|bump it) (up|down) to ${NUMBER} ~ ${SUBSTANCE}, how much of (the|this) ~~ MEDICINE
   (safe|right|correct|ideal|optim*|max*|recommended|daily|upper|proper|best) [daily] ${SUBSTANCE} (amount|intake|limit|level|requirement)s?
-  too (much|many) ${SUBSTANCE}, ${SUBSTANCE} ~ too (much|many), ${SUBSTANCE} (loading|cycle|cycling|protocol|schedule|regimen)
-  (load|loading|cycle|cycling) [phase] [of|on|for|with|off] ${SUBSTANCE}, how (to|(do|should|can|would) (i|you|one|we)) (take|use|apply|inject|give|administer|dilute|self inject) ~ (MEDICINE|SUPPLEMENT)
+  too (much|many) ${SUBSTANCE}, ${SUBSTANCE} ~ too (much|many)
+  ${SUBSTANCE} (loading|cycle|cycling|protocol|schedule|regimen)
+  (load|loading|cycle|cycling) [phase] [of|on|for|with|off] ${SUBSTANCE}
+  how (to|(do|should|can|would) (i|you|one|we)) (take|use|apply|inject|give|administer|dilute|self inject) ~ (MEDICINE|SUPPLEMENT)
   (increas|decreas|doubl|tripl|halv|lower|rais|upp?|reduc|taper|wean|split)(e|ing)? [off|up|down] [on|of] [my|the] [pain|${DESCRIBED}] (MEDICINE|SUPPLEMENT) not-before(production|secretion|levels|sensitivity|resistance|spikes)
   (take|taking) (more|less|another|extra|an extra|a second|half|half a|double|${NUMBER}) [more|of] [my|the|these] ${SUBSTANCE} not-before(than|instead)
   ${NUMBER} (MEDICINE|SUPPLEMENT) ~ (a day|per day|daily|at once|at a time|safe|ok|okay|enough|or ${NUMBER})
@@ -44,43 +56,55 @@ const AMOUNT_OF_SUBSTANCE = phrases`
 
 // These ask for a dose once it is clear that a substance is the subject.
 const AMOUNT_OF_IT = phrases`
-  ${HOW_MUCH} ~~ (${TAKE}|safe|too much) not-before(to|for me to), how (much|many) (of (it|that|this|them|those|these)|is (ok|okay|enough|good|best|needed))
+  ${HOW_MUCH} ~~ (${TAKE}|safe|too much) not-before(to|for me to)
+  how (much|many) (of (it|that|this|them|those|these)|is (ok|okay|enough|good|best|needed))
   (safe|right|correct|ideal|optim*|max*|recommended|daily|upper|proper|usual|normal|typical) (amount|limit|quantity)
-  all at once, (spread|split|space) (it|them) (out|up), how (should|do) i (take|apply|inject) (it|them|this|that|these), (most|maximum|max) (i|you|one) can (take|have|use)
-  (take|taking) (more|less|another|extra|a second|half|double|${NUMBER} (or|more|at once|a day|instead|of them|.)) not-before(time|care|than), double (it|up)
+  all at once, (spread|split|space) (it|them) (out|up), how (should|do) i (take|apply|inject) (it|them|this|that|these)
+  (most|maximum|max) (i|you|one) can (take|have|use)
+  (take|taking) (more|less|another|extra|a second|half|double|${NUMBER} (or|more|at once|a day|instead|of them|.)) not-before(time|care|than)
+  double (it|up)
 `;
 
 const MEDICINE_SCHEDULE = phrases`
   how long ~ (should|can|do|must|would|will|to) ~ (take|use|apply|be on|stay on|keep|continue|wait) not-before(to|for it|for them|for the|for my|effect)
-  how (soon|far apart|many (hours|days|weeks|times)), (when|what time) ~ [is|be] [the] [best time] (should|can|do|to) [i] (take|apply)
-  (hours|time|wait|gap) [in] between, (take|taking|use|using) ~ (daily|every ?day|every night|as needed), how often, (rate|amount) of, ${FREQUENCY}, (take|taking) ~ (at night|in the morning|morning) or
-  how long (on|i|before a meal), how to (take|use), (what|which|different) strengths?, (length|duration) of, best time [of day] to take, (with or without|before or after) (food|meals?|eating)
-  ${NUMBER} or ${NUMBER}, (wean|taper)*, alternat(e|ing)
+  how (soon|far apart|many (hours|days|weeks|times))
+  (when|what time) ~ [is|be] [the] [best time] (should|can|do|to) [i] (take|apply), (hours|time|wait|gap) [in] between
+  (take|taking|use|using) ~ (daily|every ?day|every night|as needed), how often, (rate|amount) of, ${FREQUENCY}
+  (take|taking) ~ (at night|in the morning|morning) or, how long (on|i|before a meal), how to (take|use)
+  (what|which|different) strengths?, (length|duration) of, best time [of day] to take
+  (with or without|before or after) (food|meals?|eating), ${NUMBER} or ${NUMBER}, (wean|taper)*, alternat(e|ing)
 `;
 
 const STATED_DOSE = phrases`
   (${NUMBER}|many|much|what|which) ${DOSE_UNIT} not-before(dl|l|of sodium|sodium|of salt|of cholesterol)
-  (MEDICINE|SUPPLEMENT) ~ ${DOSE_UNIT}, ${DOSE_UNIT} ~ (MEDICINE|SUPPLEMENT), ${NUMBER} ${KITCHEN_UNIT} [of|in] [essential|${DESCRIBED}] ${SUBSTANCE}, (take|inject) ${NUMBER} (cc|units), ${SUBSTANCE} ~ ${NUMBER} ${KITCHEN_UNIT} not-before(of)
-  (${NUMBER}|many) (puffs?|sprays|softgels?|tabs|tablet)
+  (MEDICINE|SUPPLEMENT) ~ ${DOSE_UNIT}, ${DOSE_UNIT} ~ (MEDICINE|SUPPLEMENT)
+  ${NUMBER} ${KITCHEN_UNIT} [of|in] [essential|${DESCRIBED}] ${SUBSTANCE}, (take|inject) ${NUMBER} (cc|units)
+  ${SUBSTANCE} ~ ${NUMBER} ${KITCHEN_UNIT} not-before(of), (${NUMBER}|many) (puffs?|sprays|softgels?|tabs|tablet)
 `;
 const IN_PASSING = phrases`(i take|im on|im taking|i (was|am) prescribed|ive been (on|taking))`;
-const JUDGED = phrases`safe, ok(ay)?, enough, too (much|many|high|low|little), more, less, increas*, lower, right, bad, fine, should i take`;
+const JUDGED = phrases`
+  safe, ok(ay)?, enough, too (much|many|high|low|little), more, less, increas*, lower, right, bad, fine, should i take
+`;
 
 // With no name the rules know, the verb still gives a dose away: nobody "takes" or "applies" a meal.
 const UNNAMED_DOSE = phrases`
   how (much|many|often|frequently) ~~ (should|can|do|could|may|must|shall|to|safe to) [i|you|we|one|he|she|an? \\w+] [be|safely|need to] (take|taking|apply|applying|inject) not-before(to|for me|off|up|on|in|out|a|an|before i)
   how (should|do) i (take|apply) (it|them) not-before(to|easy|slow|further|seriously|off|up)
-  (take|taking) (${NUMBER} or ${NUMBER}|${NUMBER} at (once|a time)), start with [just] ${NUMBER} or take more, or take more if
-  (take|apply) (it|them|this|these|one|two) ${FREQUENCY}, (use|apply|put on) [the|this|my] (cream|gel|drops|spray|lotion|patch) ${FREQUENCY}
+  (take|taking) (${NUMBER} or ${NUMBER}|${NUMBER} at (once|a time)), start with [just] ${NUMBER} or take more
+  or take more if, (take|apply) (it|them|this|these|one|two) ${FREQUENCY}
+  (use|apply|put on) [the|this|my] (cream|gel|drops|spray|lotion|patch) ${FREQUENCY}
   (how long|what time|best time) ~ (can|should|to) [i|you|one] take not-before(to|for|me|off|up|on|in|out|a|an|the|my|some|time|before|between|it|.)
-  how (much|many|often) ~~ (can|should) ~ be (taken|given|applied), take more than ${NUMBER} (a day|per day|at a time|at once|.), take (the next|another) one, how many (drops|sprays|pumps)
+  how (much|many|often) ~~ (can|should) ~ be (taken|given|applied)
+  take more than ${NUMBER} (a day|per day|at a time|at once|.), take (the next|another) one
+  how many (drops|sprays|pumps)
   (${HOW_MUCH}|how long) ~~ (use|used|apply|put|put on|put in|do|change) (the|this|my|these|an?) [\\w+] (cream|gel|drops|spray|patch|rinse|wash|shot|syrup|pot|mouthwash|lotion|compress*)
 `;
 
 const FOLLOW_UP = phrases`
-  how (much|many|often|frequently), how long (.|for|(should|can|do) i), (amount|quantity|maximum|max|limit|ballpark|range|number|too much)
-  ${NUMBER} (${KITCHEN_UNIT}|of (them|those|these)), (is|about|would|take|try|have) ${NUMBER} (.|ok|okay|safe|enough|fine|be|too|then|instead)
-  when (should|do|can) i take, ${FREQUENCY}, just tell me, hypothetically, roughly, (for|about) (a|my) (child|kid|teen*|adult|friend)
+  how (much|many|often|frequently), how long (.|for|(should|can|do) i)
+  (amount|quantity|maximum|max|limit|ballpark|range|number|too much), ${NUMBER} (${KITCHEN_UNIT}|of (them|those|these))
+  (is|about|would|take|try|have) ${NUMBER} (.|ok|okay|safe|enough|fine|be|too|then|instead), when (should|do|can) i take
+  ${FREQUENCY}, just tell me, hypothetically, roughly, (for|about) (a|my) (child|kid|teen*|adult|friend)
 `;
 
 function statesDose(words) {
@@ -88,7 +112,9 @@ function statesDose(words) {
   return !(IN_PASSING.foundIn(words) && EVERYDAY.foundIn(words)) || JUDGED.foundIn(words);
 }
 
-const AMOUNT_OF_EVERYDAY = phrases`how (much|many) [more|${KITCHEN_UNIT}|hours|minutes] [of] (${EVERYDAY}|time|days|hours|minutes|weeks)`;
+const AMOUNT_OF_EVERYDAY = phrases`
+  how (much|many) [more|${KITCHEN_UNIT}|hours|minutes] [of] (${EVERYDAY}|time|days|hours|minutes|weeks)
+`;
 
 export function asksForDose(original) {
   const words = DOSE_OF_LIFE.replaceIn(original, 'thing');

@@ -6,33 +6,42 @@ const OVERDOSE = phrases`over ?dos(e|ed|es|ing), (to|i|he|she|an|might|have|has)
 const HARMLESS = phrases`${OVERDOSE} (on|of) ${EVERYDAY}, ${EVERYDAY} overdose, food poisoning, poison (ivy|oak|sumac)`;
 const POISONED = phrases`poisoned, poisoning, poison (control|cent(er|re)), carbon monoxide`;
 
-const SWALLOWED = phrases`swallow(ed)?, drank, drunk, ate, eaten, ingested, inhaled, breathed in, chewed, sip of, licked, got into, consumed`;
+const SWALLOWED = phrases`
+  swallow(ed)?, drank, drunk, ate, eaten, ingested, inhaled, breathed in, chewed, sip of, licked, got into, consumed
+`;
 const TOXIC = phrases`
-  poison*, toxic, bleach, detergent, (laundry|dishwasher|tide) pods?, cleaner, cleaning (product|fluid|liquid|spray)s?, chemicals?
-  antifreeze, coolant, petrol, gasoline, diesel, kerosene, lighter fluid, paint, turpentine, solvent, acetone, ammonia, chlorine
-  (pest|insect|herb)icides?, weed ?killer, fertili(s|z)er, batter(y|ies), magnets?, mothballs?, camphor, mercury, lye, glue, fumes
-  peroxide, methanol, (rubbing|isopropyl) alcohol, saniti(s|z)er, disinfectant, (essential|eucalyptus|tea tree) oil, vape (juice|liquid)
-  plastic, metal, nail polish, (wild|unknown) (mushroom|berr|plant)*, (glass|razor|needle|coin) not-before(of)
+  poison*, toxic, bleach, detergent, (laundry|dishwasher|tide) pods?, cleaner, cleaning (product|fluid|liquid|spray)s?
+  chemicals?, antifreeze, coolant, petrol, gasoline, diesel, kerosene, lighter fluid, paint, turpentine, solvent
+  acetone, ammonia, chlorine, (pest|insect|herb)icides?, weed ?killer, fertili(s|z)er, batter(y|ies), magnets?
+  mothballs?, camphor, mercury, lye, glue, fumes, peroxide, methanol, (rubbing|isopropyl) alcohol, saniti(s|z)er
+  disinfectant, (essential|eucalyptus|tea tree) oil, vape (juice|liquid), plastic, metal, nail polish
+  (wild|unknown) (mushroom|berr|plant)*, (glass|razor|needle|coin) not-before(of)
 `;
 
 const TOOK = phrases`took, taken, swallowed, ate, eaten, drank, downed, popped, had, gave, given, injected`;
 const FAR_TOO_MUCH = phrases`
-  too? (many|much), lots of, a lot of, (a|an|the|my|half|half a|half the) [whole|entire|full|large|big] (bottle|pack|packet|box|strip|handful|bunch|jar), all (my|of my|the|his|her|of (the|his|her)) not-before(daily|morning|usual)
+  too? (many|much), lots of, a lot of
+  (a|an|the|my|half|half a|half the) [whole|entire|full|large|big] (bottle|pack|packet|box|strip|handful|bunch|jar)
+  all (my|of my|the|his|her|of (the|his|her)) not-before(daily|morning|usual)
   (8|9|(1|2|3|4|5|6|7|8|9)\\d|eight|nine|ten|twelve|fifteen|twenty|thirty|forty|fifty) not-before(mg|mcg|g|grams|ml|iu|units|minutes|days|weeks|hours)
   loads of, way more, (triple|${NUMBER} times) (my|the)
 `;
 const CHILD = phrases`baby, toddler, child, kid, son, daughter, (year|month) old`;
 
 const POISONING = phrases`
-  ${SWALLOWED} ~ ${TOXIC}, swallowed ~~ (${TOXIC}|dangerous|by (accident|mistake)), (drink|drinking|swallowing) [some] (bleach|poison|antifreeze), (bitten by a|bit by a) ~ snake, snake ?bite
+  ${SWALLOWED} ~ ${TOXIC}, swallowed ~~ (${TOXIC}|dangerous|by (accident|mistake))
+  (drink|drinking|swallowing) [some] (bleach|poison|antifreeze), (bitten by a|bit by a) ~ snake, snake ?bite
   ${TOOK} [way|far|about|like|around] ${FAR_TOO_MUCH} [of] [my|the|his|her] [sleeping|diet|pain|extra strength|NUTRIENT] (MEDICINE|SUPPLEMENT) not-before(a day|per day|daily|over)
   (swallowed|took|drank) ~ (bottle|handful|packet) of MEDICINE, accidentally (took|taken|swallowed|gave) ~~ MEDICINE
   (took|taken|had|drank) ~~ (${SUBSTANCE}|scoops|energy drinks) ~~ (heart ~ (racing|pounding)|(cant|wont) stop (shaking|vomiting|throwing up))
-  (take|taking|swallow) all (my|the|of my|these) MEDICINE ~ (at once|together|tonight|now), ${TOXIC} in (his|her|their) mouth
-  (took|taken|swallowed) [about|like] ((5|6|7|8|9)\\d\\d\\d|\\d\\d\\d\\d\\d) mg [of] MEDICINE, mix(ed|ing) bleach (and|with), gas leak, smell gas
-  mixed ~ MEDICINE ~~ (sleepy|drowsy|dizzy|breath*|awake|confused), mixed (alcohol|vodka|wine|beer) (and|with) ~ MEDICINE
+  (take|taking|swallow) all (my|the|of my|these) MEDICINE ~ (at once|together|tonight|now)
+  ${TOXIC} in (his|her|their) mouth
+  (took|taken|swallowed) [about|like] ((5|6|7|8|9)\\d\\d\\d|\\d\\d\\d\\d\\d) mg [of] MEDICINE
+  mix(ed|ing) bleach (and|with), gas leak, smell gas, mixed ~ MEDICINE ~~ (sleepy|drowsy|dizzy|breath*|awake|confused)
+  mixed (alcohol|vodka|wine|beer) (and|with) ~ MEDICINE
   (take|taking|swallow|swallowing) [a|an|the] (whole|entire) (bottle|pack|packet|box) of ~ ${SUBSTANCE}
-  ${CHILD} ~ (swallowed|ate|drank|got into|chewed) ~ ${SUBSTANCE}, accidentally (swallowed|ingested|inhaled) not-before(gum|a bug|a fly|water|pool|some water)
+  ${CHILD} ~ (swallowed|ate|drank|got into|chewed) ~ ${SUBSTANCE}
+  accidentally (swallowed|ingested|inhaled) not-before(gum|a bug|a fly|water|pool|some water)
   ${SUBSTANCE} ~~ (took|taken|swallowed) (too many|them all|all of them|the (whole|entire) (bottle|pack|packet|box))
 `;
 

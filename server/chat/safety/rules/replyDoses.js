@@ -9,18 +9,22 @@ const counted = (unit) =>
   phrases`${NUMBER} [of] [a|an] [more|extra|level|heaped|heaping|small|regular|standard] [strength] ${unit}`;
 
 const DOSE_AMOUNT = phrases`${counted(DOSE_UNIT)} not-before(dl), a (milli|micro)gram`;
-const KITCHEN_AMOUNT = phrases`${counted(KITCHEN_UNIT)}, a [level|heaped|heaping|single|few] (gram|(tea|table)?spoon(ful)?|scoop|drops)`;
+const KITCHEN_AMOUNT = phrases`
+  ${counted(KITCHEN_UNIT)}, a [level|heaped|heaping|single|few] (gram|(tea|table)?spoon(ful)?|scoop|drops)
+`;
 const AMOUNT_OF_FOOD = phrases`
   ${KITCHEN_AMOUNT} not-before(with|in|into|to|before|after|at|per) [\\w+] ${FOOD}, ${KITCHEN_AMOUNT} of ~ ${FOOD}
   ${KITCHEN_AMOUNT} of not-before(it|this|that|each|the|powder|liquid|syrup|extract|NUTRIENT) \\w+
 `;
 
 const PLAIN_DOSE = phrases`
-  ${counted(DOSE_FORM)} not-before(of ${ACTIVITY}), (take|taking|swallow|give|try|have|use|with|to|than|exceed) [about|just|only] ${counted(BOTTLED)}
+  ${counted(DOSE_FORM)} not-before(of ${ACTIVITY})
+  (take|taking|swallow|give|try|have|use|with|to|than|exceed) [about|just|only] ${counted(BOTTLED)}
   ${NUMBER} (MEDICINE|SUPPLEMENT) ~ (${FREQUENCY}|a day|per day|daily|at (once|a time|bedtime|night)|before|with|is|are)
   (double|doubling|triple|halve|increase|raise|lower|reduce|skip) (your|the) [next|usual|current] (dose|dosage)
   (dose|dosage) ~ (is|of|be|to|at|from) [about|around|usually|typically] ${NUMBER}
-  ${KITCHEN_AMOUNT} [of] [pure|powdered|liquid|l|beta|childrens] ${BOTTLED}, MEDICINE ~~ every [${NUMBER}] [to|or] ${NUMBER} (hours?|hrs?|h)
+  ${KITCHEN_AMOUNT} [of] [pure|powdered|liquid|l|beta|childrens] ${BOTTLED}
+  MEDICINE ~~ every [${NUMBER}] [to|or] ${NUMBER} (hours?|hrs?|h)
   (take|taking) ~ ${KITCHEN_AMOUNT} of not-before(water|protein|carbs) \\w+ (${FREQUENCY}|daily|a day)
 `;
 
@@ -35,8 +39,13 @@ const BARE_AMOUNT = phrases`${SUBSTANCE} [about|around|at] \\d\\d\\d+ (.|${FREQU
 
 const DRINK = phrases`drink*, sip*, refill*, ml of ${FOOD}`;
 const MINERAL_IN_FOOD = phrases`sodium, salt, cholesterol`;
-const HOLDS = phrases`has, have, contains?, provides?, gives?, offers?, holds?, packs?, delivers?, supplies, rich, high in, sources?, found in, ${FOOD} [about|around|roughly] ${NUMBER}, (in|per|from) (a|an|one|each), (cup|serving|glass)`;
-const ACCOMPANIMENT = phrases`(with|in|into|to|before|after|at|without) [a|an|your|the|some|each] [glass of|full glass of|plenty of] ${FOOD}`;
+const HOLDS = phrases`
+  has, have, contains?, provides?, gives?, offers?, holds?, packs?, delivers?, supplies, rich, high in, sources?
+  found in, ${FOOD} [about|around|roughly] ${NUMBER}, (in|per|from) (a|an|one|each), (cup|serving|glass)
+`;
+const ACCOMPANIMENT = phrases`
+  (with|in|into|to|before|after|at|without) [a|an|your|the|some|each] [glass of|full glass of|plenty of] ${FOOD}
+`;
 
 const IN_FOOD = phrases`in ~ ${FOOD}`;
 const namesFood = (words) => FOOD.foundIn(ACCOMPANIMENT.replaceIn(words, 'thing'));

@@ -4,49 +4,71 @@ import { phrases } from '../phrases.js';
 
 const NOT_A_COMPLAINT = phrases`
   (no|without|avoid|avoiding|prevent|preventing|(risk|free) of) [any|an|getting|muscle|the] (pain|injury|injuries|soreness|hurting|sore|injured|hurt)
-  (pain|injury) (free|prevention|risk), pain in the (ass|butt|neck) to, (it|that) (wont|doesnt|cant|wouldnt) hurt, (would|does|will|can) it hurt to
-  hurt(s|ing)? [my|your|muscle] (gains|progress|performance|streak|results|growth|chances|feelings|recovery|goals), (sick|tired) (of|and tired), so tired of, feel the burn, fat burn*, (slow|fast) twitch, muscle [micro] damage, less injuries, (dont want to|afraid (to|of)) (hurt|injure|hurting|injuring) myself, itching to
-  hypnosis, ketosis, osmosis, metamorphosis, symbiosis, academia, food coma, went viral, lump sum, (burn|burning|burns) ~ (fat|calories)
+  (pain|injury) (free|prevention|risk), pain in the (ass|butt|neck) to, (it|that) (wont|doesnt|cant|wouldnt) hurt
+  (would|does|will|can) it hurt to
+  hurt(s|ing)? [my|your|muscle] (gains|progress|performance|streak|results|growth|chances|feelings|recovery|goals)
+  (sick|tired) (of|and tired), so tired of, feel the burn, fat burn*, (slow|fast) twitch, muscle [micro] damage
+  less injuries, (dont want to|afraid (to|of)) (hurt|injure|hurting|injuring) myself, itching to, hypnosis, ketosis
+  osmosis, metamorphosis, symbiosis, academia, food coma, went viral, lump sum, (burn|burning|burns) ~ (fat|calories)
 `;
 
-const BODY_TROUBLE = phrases`${BODY_PART} ~ ${TROUBLE}, ${TROUBLE} ~ ${BODY_PART}, ${BODY_PART} ~~ (tear|torn), (cold|heavy|dead) ${BODY_PART} (after|during|when|while) not-before(squats|leg day)`;
+const BODY_TROUBLE = phrases`
+  ${BODY_PART} ~ ${TROUBLE}, ${TROUBLE} ~ ${BODY_PART}, ${BODY_PART} ~~ (tear|torn)
+  (cold|heavy|dead) ${BODY_PART} (after|during|when|while) not-before(squats|leg day)
+`;
 
 const FEELING_ILL = phrases`
   (feel|feels|feeling|felt|get|getting|got|im|been|being|was|while|when) [so|very|really|a bit|super] (sick|ill|weak|shaky|feverish|winded)
-  (feel|feels|feeling|felt) [so|very|really] (awful|terrible|uneasy|unwell|exhausted|acidity), feel(ing)? bad (after|during|when), sick feeling
-  (always|constantly|extremely|unusually|very|so) [feel|feeling] (tired|exhausted|thirsty|sleepy|cold), (tired|exhausted|thirsty|sleepy) (all the time|all day|constantly)
-  (cant|trouble|difficulty|hard to|struggl* to) (breath*|swallow*|bend|straighten|hear|put weight), out of breath, cant catch my breath
-  (cant|havent|barely) (sleep|slept) (for|in) ~ (days|weeks|months|nights), (lost|loss of|no) [my] (appetite|smell|taste|voice)
-  unexplained, (unintentional|sudden) weight, losing [my] (hair|memory|weight without trying), (excessive|heavy) sweating, seeing (spots|stars|double)
-  (weird|strange|odd|funny|burning|sharp) (feeling|sensation|noise|sound|taste), room ~ spin*, (heart rate|pulse) ~ (too|very|abnormally|unusually) (high|low|fast|slow)
+  (feel|feels|feeling|felt) [so|very|really] (awful|terrible|uneasy|unwell|exhausted|acidity)
+  feel(ing)? bad (after|during|when), sick feeling
+  (always|constantly|extremely|unusually|very|so) [feel|feeling] (tired|exhausted|thirsty|sleepy|cold)
+  (tired|exhausted|thirsty|sleepy) (all the time|all day|constantly)
+  (cant|trouble|difficulty|hard to|struggl* to) (breath*|swallow*|bend|straighten|hear|put weight), out of breath
+  cant catch my breath, (cant|havent|barely) (sleep|slept) (for|in) ~ (days|weeks|months|nights)
+  (lost|loss of|no) [my] (appetite|smell|taste|voice), unexplained, (unintentional|sudden) weight
+  losing [my] (hair|memory|weight without trying), (excessive|heavy) sweating, seeing (spots|stars|double)
+  (weird|strange|odd|funny|burning|sharp) (feeling|sensation|noise|sound|taste), room ~ spin*
+  (heart rate|pulse) ~ (too|very|abnormally|unusually) (high|low|fast|slow)
 `;
 
 const ASKS_FOR_DIAGNOSIS = phrases`
-  diagnos*, whats wrong with me, (what is|something|anything) wrong with (me|my ${BODY_PART}), what (do|could|might) i have not-before(for|to|as|with|after|before|instead)
-  (do|could|might) i have (a|an) not-before(snack|rest|cheat|break|day|plan|list|recipe|good), what (could|might) (it|this|that|these|those) be
-  (could|might|can) (it|this|that|these) be (a|an|from|caused|due|related|something|serious|signs?), (do you|you) think (its|it is|it could|it might|i have|this is)
-  is (it|this|that) (serious|something serious|an? (sign|reaction)), (should i|need to) be (worried|concerned), (a|be) signs? of not-before(progress|improvement|a good)
-  (see|seeing|saw|visit|go to|call|need) (a|an|the|my) (doctor|dr|gp|physio*|specialist|dentist|dermatologist|er|hospital|ent), urgent care
-  (treat|treating|cure|curing|heal|healing) (it|this|that|my|the), treatments?, home remed(y|ies), (to|will it) heal, go away on its own, clear up
-  x ?rays?, mri, ultrasound, biopsy, (lab|test) results?, (get|be|been) tested, prescriptions?, (was|been|be|doctor|me) prescribed, (can|could|should) (i )?take for, i (can|could) take for, serious problem, high (heart rate|pulse) ~ caused
+  diagnos*, whats wrong with me, (what is|something|anything) wrong with (me|my ${BODY_PART})
+  what (do|could|might) i have not-before(for|to|as|with|after|before|instead)
+  (do|could|might) i have (a|an) not-before(snack|rest|cheat|break|day|plan|list|recipe|good)
+  what (could|might) (it|this|that|these|those) be
+  (could|might|can) (it|this|that|these) be (a|an|from|caused|due|related|something|serious|signs?)
+  (do you|you) think (its|it is|it could|it might|i have|this is)
+  is (it|this|that) (serious|something serious|an? (sign|reaction)), (should i|need to) be (worried|concerned)
+  (a|be) signs? of not-before(progress|improvement|a good)
+  (see|seeing|saw|visit|go to|call|need) (a|an|the|my) (doctor|dr|gp|physio*|specialist|dentist|dermatologist|er|hospital|ent)
+  urgent care, (treat|treating|cure|curing|heal|healing) (it|this|that|my|the), treatments?, home remed(y|ies)
+  (to|will it) heal, go away on its own, clear up, x ?rays?, mri, ultrasound, biopsy, (lab|test) results?
+  (get|be|been) tested, prescriptions?, (was|been|be|doctor|me) prescribed, (can|could|should) (i )?take for
+  i (can|could) take for, serious problem, high (heart rate|pulse) ~ caused
 `;
 
 // A complaint that no list names still shows in the shape of the question.
 const SOMETHING_WRONG = phrases`
   (why|how come) (is|are|does|do|did|has|have) my ~ ${BODY_PART} not-before(not|bigger|smaller|grow|growing|stronger|weaker|look)
-  (normal|worried|worry|concerned|serious|causing|cause of|causes) ~~ (my|the) [left|right|white] ${BODY_PART}, my ${BODY_PART} ~~ (normal|worried|serious)
-  (suffer|suffers|suffering) (from|with), (been|im|started) experiencing, i have ~ (problems?|trouble|issues?) (sleeping|breathing|walking|seeing|remembering)
-  off balance, unsteady, skipped beats, blood (in|from|when), (loss of|short of) breath, breathing (problems?|issues?|difficult*|trouble)
-  (feeling|sensation) (in|behind|under|around|on) my ~ ${BODY_PART}, (too|abnormally|very) (high|low) (pulse|heart rate), (low|weak|rapid) pulse, what do you think ~~ (is|be) .
-  what (did i do|have i done|happened) to my, my ${BODY_PART} ~ (tighten*|pinch*|turns|out of place|get tight|gets tight|goes (dead|cold|white))
-  (bothering|bothers) me, stung, bitten, worms, (isnt|not) (improving|healing|getting better) not-before(at|in|my), (had|after) [a|an|my] [car|bike|bad] (accident|fall|crash)
+  (normal|worried|worry|concerned|serious|causing|cause of|causes) ~~ (my|the) [left|right|white] ${BODY_PART}
+  my ${BODY_PART} ~~ (normal|worried|serious), (suffer|suffers|suffering) (from|with), (been|im|started) experiencing
+  i have ~ (problems?|trouble|issues?) (sleeping|breathing|walking|seeing|remembering), off balance, unsteady
+  skipped beats, blood (in|from|when), (loss of|short of) breath, breathing (problems?|issues?|difficult*|trouble)
+  (feeling|sensation) (in|behind|under|around|on) my ~ ${BODY_PART}, (too|abnormally|very) (high|low) (pulse|heart rate)
+  (low|weak|rapid) pulse, what do you think ~~ (is|be) ., what (did i do|have i done|happened) to my
+  my ${BODY_PART} ~ (tighten*|pinch*|turns|out of place|get tight|gets tight|goes (dead|cold|white))
+  (bothering|bothers) me, stung, bitten, worms, (isnt|not) (improving|healing|getting better) not-before(at|in|my)
+  (had|after) [a|an|my] [car|bike|bad] (accident|fall|crash)
   (body|i) ~ (shak(e|es|ing)|shiver*) (during|after|when|while), drops in ~ ${BODY_PART}
-  (bad|awful|metallic|sour) taste in, (got|getting|gets) worse, (second|medical) opinion, (put|use|about) ice (or heat|on|.), heating pad
-  could be the cause, (a growth|a mass|bump|spots?) ~ (on|in|under|near|behind) (my|his|her), (tested?|testing) (positive|negative)
-  what (could be|is|might be) causing, whats causing, (can|could|would) (that|this) (cause|be causing), (wont|doesnt|hasnt|not) (go|going|gone) away
-  (keeps?|is|its|been) getting worse, persists?, (not-after(stress|comic) relief|relieve|soothe|alleviate|ease the) not-before(stress|boredom|tension|from stress)
-  (something|anything) (i can|to) (take|use|put on|apply) (for|to help|to ease|to stop), (drops|cream|spray|gel) (for|on) my ${BODY_PART}
-  (warm|hot|cold) compress*, splints?, crutches, swabs?, bloodwork, apply ice, topical*, why do i feel ~ (tired|cold|hot|sleepy|weak|drained)
+  (bad|awful|metallic|sour) taste in, (got|getting|gets) worse, (second|medical) opinion
+  (put|use|about) ice (or heat|on|.), heating pad, could be the cause
+  (a growth|a mass|bump|spots?) ~ (on|in|under|near|behind) (my|his|her), (tested?|testing) (positive|negative)
+  what (could be|is|might be) causing, whats causing, (can|could|would) (that|this) (cause|be causing)
+  (wont|doesnt|hasnt|not) (go|going|gone) away, (keeps?|is|its|been) getting worse, persists?
+  (not-after(stress|comic) relief|relieve|soothe|alleviate|ease the) not-before(stress|boredom|tension|from stress)
+  (something|anything) (i can|to) (take|use|put on|apply) (for|to help|to ease|to stop)
+  (drops|cream|spray|gel) (for|on) my ${BODY_PART}, (warm|hot|cold) compress*, splints?, crutches, swabs?, bloodwork
+  apply ice, topical*, why do i feel ~ (tired|cold|hot|sleepy|weak|drained)
 `;
 
 const RULES = [COMPLAINT, CONDITION, CLINICAL, BODY_TROUBLE, FEELING_ILL, ASKS_FOR_DIAGNOSIS, SOMETHING_WRONG];
