@@ -30,7 +30,7 @@ export function FriendRow({ friend: { id, displayName, cheeredToday }, onChanged
     <>
       <ItemRow
         title={name}
-        detail={cheeredToday ? 'Cheered today' : null}
+        detail={cheeredToday ? 'Cheered today' : 'Send a cheer'}
         badge={{ text: [...name][0].toUpperCase(), accent: accentFor(id), size: 36 }}
         right={
           <View style={[flow.row, { gap: 0, marginRight: -8 }]}>

@@ -20,7 +20,7 @@ export function ExercisePanel({ part = { name: '', sets: 3, restSec: 60 }, ...pa
   });
   const counter = (name, label, step) => {
     const [min, max] = EXERCISE_RANGES[name];
-    return <Counter label={label} {...form.field(name)} min={min} max={max} step={step} accent={panel.accent} />;
+    return <Counter label={label} {...form.field(name)} min={min} max={max} step={step} />;
   };
 
   return (

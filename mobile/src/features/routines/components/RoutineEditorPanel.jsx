@@ -19,7 +19,8 @@ export function RoutineEditorPanel({ routine, onSaved, onClose }) {
   const [problem] = Object.values(form.errors);
 
   function save(data) {
-    const id = saveRoutine(data, routine.id);
+    // Saving an untouched copy would undo an edit that synced while the sheet was open.
+    const id = routine.id && !form.dirty ? routine.id : saveRoutine(data, routine.id);
     onClose();
     onSaved?.(id);
     return id;

@@ -1,4 +1,4 @@
-import { ItemRow, Tag } from '@/shared/components';
+import { ItemRow, Tag, Txt } from '@/shared/components';
 import { colors } from '@/shared/theme';
 import { KINDS } from '../constants/kinds';
 import { routineAccent, routineSummary } from '../utils/describe';
@@ -9,11 +9,12 @@ export function RoutineRow({ routine, own, doneToday, onPress }) {
   return (
     <ItemRow
       title={routine.name}
-      detail={routineSummary(routine)}
+      detail={routine.description}
       accent={own ? accent : undefined}
       badge={{ icon: KINDS[routine.kind].icon, accent }}
       onPress={onPress}
     >
+      <Txt kind={own ? 'small' : 'smallStrong'}>{routineSummary(routine)}</Txt>
       {doneToday && <Tag text="Done today" color={colors.done} />}
     </ItemRow>
   );

@@ -1,16 +1,7 @@
 import { shareCodeSchema } from '@wellness/core/schemas/social';
 import { useState } from 'react';
 import { useOnline } from '@/shared/api';
-import {
-  ActionButton,
-  ActionError,
-  Notice,
-  OfflineNotice,
-  Page,
-  TextAction,
-  TextField,
-  toast,
-} from '@/shared/components';
+import { ActionButton, ActionError, Notice, OfflineNotice, Page, TextAction, TextField } from '@/shared/components';
 import { useAction } from '@/shared/hooks/useAction';
 import { useAutoRun } from '@/shared/hooks/useAutoRun';
 import { useForm } from '@/shared/hooks/useForm';
@@ -27,7 +18,6 @@ function SharePreview({ share: { id, from, snapshot }, onImported, onCancel }) {
   const hasCopy = Object.values(useRecords('routine')).some((routine) => routine.importedFromShareId === id);
   function accept() {
     saveRoutine({ ...snapshot, importedFromShareId: id });
-    toast(`${snapshot.name} is now in your routines.`);
     onImported();
   }
   return (
@@ -68,6 +58,10 @@ export function ImportRoutineScreen({ navigation, route }) {
       <TextField
         label="Share code"
         {...form.field('code')}
+        onChange={(code) => {
+          form.set({ code });
+          if (look.error) look.clear();
+        }}
         placeholder="Code, link or message"
         autoCapitalize="characters"
         autoCorrect={false}

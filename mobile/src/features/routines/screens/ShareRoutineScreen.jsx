@@ -23,10 +23,12 @@ import { routineAccent } from '../utils/describe';
 function ShareControls({ share, navigation }) {
   const { code, link, name, kind, earlier } = share;
   const online = useOnline();
-  const [shown, setShown] = useState(share.showToFriends);
+  // Friends see one version at most, so using the switch settles it for the earlier ones too.
+  const [choice, setChoice] = useState(null);
+  const earlierShown = choice === null && earlier.some((other) => other.showToFriends);
   const show = useAction(async (value) => {
     await showToFriends(code, value);
-    setShown(value);
+    setChoice(value);
   });
   const revoke = useAction(async () => {
     await revokeShares([share, ...earlier]);
@@ -47,8 +49,12 @@ function ShareControls({ share, navigation }) {
       />
       <SwitchRow
         label="Show to my friends"
-        hint="Lists it on their Friends screen."
-        value={shown}
+        hint={
+          earlierShown
+            ? 'They see an earlier version. Turn this on to replace it.'
+            : 'Lists it on their Friends screen.'
+        }
+        value={choice ?? share.showToFriends}
         onChange={show.run}
       />
       <ActionError action={show} />
@@ -79,7 +85,7 @@ export function ShareRoutineScreen({ navigation, route }) {
     <Page
       back
       title={`Share ${(share ?? routine)?.name ?? 'a routine'}`}
-      subtitle="Anyone with the code can import a copy as it is now. Your later edits don't reach them."
+      subtitle="Anyone with the code sees your name and can copy the whole routine as it is now. Later edits don't reach them."
     >
       <RemoteView remote={{ data: share, error: prepare.error, reload: prepare.retry }}>
         {() => <ShareControls share={share} navigation={navigation} />}

@@ -6,6 +6,7 @@ import { showKind } from '../hooks/useShownKind';
 export function saveRoutine(data, id) {
   const vanished = id && !recordsOf('routine')[id];
   if (vanished) toast('That routine was deleted on another device, so this was saved as a new one.');
+  if (!id) toast(`${data.name} is now in Mine.`);
   showKind(data.kind);
   return saveRecord('routine', { ...data, id: vanished ? undefined : id });
 }

@@ -23,7 +23,7 @@ export const revokeShares = (shares) => Promise.all(shares.map(({ code }) => api
 export const confirmRevoking = (name) =>
   confirm({
     title: `Stop sharing ${name}?`,
-    message: 'Nobody can import it with this code any more. Copies that people already have stay theirs.',
+    message: 'Nobody new can import it. Copies that people already have stay theirs.',
     action: 'Revoke',
     danger: true,
   });

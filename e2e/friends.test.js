@@ -1,0 +1,143 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { PASSWORD } from '../server/testing/client.js';
+import { diet, shareRoutine, workout } from '../server/testing/routines.js';
+import { button, eventually, gone, openFromMore, openTab, press, see, text, type } from './support/actions.js';
+import { clipboardOf, storedRoutines } from './support/routines.js';
+import { worldForTests } from './support/world.js';
+
+const world = worldForTests();
+
+const members = (...names) => Promise.all(names.map((displayName) => world.member({ displayName })));
+const overview = async (person) => (await person.get('/friends')).body;
+const friendNames = async (person) => (await overview(person)).friends.map((friend) => friend.displayName);
+
+async function follow(page, link) {
+  await page.goto(link);
+  await page.getByRole('link', { name: 'Continue in the browser' }).click();
+}
+
+async function openFriends(person) {
+  const page = await world.open({ person });
+  await openFromMore(page, 'Friends');
+  await see(page, person.user.inviteCode);
+  return page;
+}
+
+async function finishOnboarding(page, name) {
+  await type(page, 'Your name', name);
+  await press(page, 'Get started');
+}
+
+test('an invite link survives a restart, sign-up and another restart, and is used once', async () => {
+  const [ana] = await members('Ana');
+  const page = await world.open();
+  await follow(page, (await overview(ana)).invite.link);
+  await see(page, "Your friend's invite is waiting");
+  await page.reload();
+  await see(page, "Your friend's invite is waiting");
+  await type(page, 'E-mail', `${randomUUID()}@example.com`);
+  await type(page, 'Password', PASSWORD);
+  await press(page, 'Create account');
+  await see(page, 'Get started');
+  await page.reload();
+  await finishOnboarding(page, 'Ben');
+  await see(page, 'You and Ana are now friends.');
+  await button(page, 'Cheer Ana').waitFor();
+  await eventually(async () => assert.deepEqual(await friendNames(ana), ['Ben']));
+
+  await page.reload();
+  await see(page, 'Add your first habit');
+  assert.equal(await text(page, 'Your friends').count(), 0);
+});
+
+test('an invite link and a share link both survive signing up by e-mailed link', async () => {
+  const [ana] = await members('Ana');
+  const { code } = await shareRoutine(ana);
+  const page = await world.open({ path: `/?open=share/${code}` });
+  await see(page, 'A shared routine is waiting');
+  await follow(page, (await overview(ana)).invite.link);
+  await type(page, 'E-mail', `${randomUUID()}@example.com`);
+  await press(page, 'E-mail me a link');
+  await see(page, 'Check your e-mail');
+
+  const tab = await page.context().newPage();
+  await page.close();
+  await follow(
+    tab,
+    world.server
+      .output()
+      .split(/\s/)
+      .findLast((word) => word.includes('#token=')),
+  );
+  await finishOnboarding(tab, 'Ben');
+  await press(tab, 'Add to Mine');
+  await button(tab, /^Leg day 3 exercises/).waitFor();
+  await eventually(async () => assert.deepEqual(await friendNames(ana), ['Ben']));
+});
+
+test('an invite that could not reach the server is kept, and a refused one is explained and dropped', async () => {
+  const [ana, ben] = await members('Ana', 'Ben');
+  const page = await (await world.device({ person: ben })).newPage();
+  await page.route('**/invites/accept', (route) => route.fulfill({ status: 500, body: '' }), { times: 1 });
+  await page.goto(`/?open=invite/${ana.user.inviteCode}`);
+  await button(page, 'Try again').waitFor();
+  await page.reload();
+  await button(page, 'Cheer Ana').waitFor();
+
+  await page.goto(`/?open=invite/${ben.user.inviteCode}`);
+  await see(page, /your own code/);
+  await page.reload();
+  await see(page, 'Add your first habit');
+});
+
+test('a pasted invite makes friends, who cheer, and can part', async () => {
+  const [ana, ben] = await members('Ana', 'Ben');
+  const a = await openFriends(ana);
+  await press(a, 'Share invite');
+  await see(a, /^Copied/);
+  const message = await clipboardOf(a);
+
+  const b = await openFriends(ben);
+  for (const outcome of ['now', 'already']) {
+    await press(b, "Enter a friend's code");
+    await type(b, 'Invite code', message);
+    await press(b, 'Add friend');
+    await see(b, `You and Ana are ${outcome} friends.`);
+  }
+  await press(b, 'Cheer Ana');
+  await see(b, 'Cheered today');
+  await press(a, 'Back');
+  await press(a, /^Friends/);
+  await see(a, 'Ben cheered you');
+
+  await press(a, 'Remove Ben');
+  await press(a, 'Remove');
+  await see(a, /^No friends yet/);
+  assert.deepEqual(await friendNames(ben), []);
+  await press(a, 'Change my invite code');
+  await press(a, 'Get new code');
+  await gone(a, ana.user.inviteCode);
+  await see(a, (await overview(ana)).invite.code);
+});
+
+test('a friend sees a routine only once it is shown to friends, and imports it from there', async () => {
+  const [ana, ben] = await members('Ana', 'Ben');
+  await ben.post('/invites/accept', { code: ana.user.inviteCode });
+  await Promise.all([workout(), diet()].map((routine) => shareRoutine(ana, routine)));
+  const a = await world.open({ person: ana });
+  await openTab(a, 'Routines');
+  await press(a, /^Leg day/);
+  await press(a, 'Share');
+  await a.getByRole('switch', { name: 'Show to my friends', checked: false }).click();
+  await a.getByRole('switch', { checked: true }).waitFor();
+
+  const b = await openFriends(ben);
+  assert.equal(await text(b, 'From Ana').count(), 1);
+  await press(b, /^Leg day/);
+  await press(b, 'Add to Mine');
+  await eventually(async () => assert.deepEqual(await storedRoutines(ben), [workout()]));
+  await press(b, /^Leg day/);
+  await see(b, /imported this before/);
+});
