@@ -4,7 +4,7 @@ export function ChatUpgrade() {
   return (
     <UpgradeOffer
       title="Chat is part of Pro"
-      detail="Ask about workouts, meals, habits and mindfulness, hear how your week is going, and add a suggested habit in one tap."
+      detail="Ask about workouts, meals, habits and mindfulness, or hear how your week is going."
     />
   );
 }

@@ -1,20 +1,35 @@
 import { LIMITS } from '@wellness/core/limits';
 import { chatTextField } from '@wellness/core/schemas/chat';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 import { useIsPro } from '@/features/pro';
 import { useOnline } from '@/shared/api';
-import { RoundButton, Txt } from '@/shared/components';
+import { RoundButton, Tap, Txt } from '@/shared/components';
 import { messageBoxProps, messageBoxStyle } from '@/shared/device/keyboard';
 import { colors, faces, flow, space, surfaces, TOUCH } from '@/shared/theme';
 import { saveDraft, useDraft } from '../services/writing';
 import { SendNotice } from './SendNotice';
 
+const DOUBLE_TAP_MS = 400;
 const COUNTED_FROM = LIMITS.chatMessage - 200;
 // Far past the limit, so that a long paste can be cut down, yet cannot fill the device's storage.
 const LONGEST_DRAFT = LIMITS.chatMessage * 25;
 
 const figure = (number) => number.toLocaleString('en-US');
+
+/** It takes Send's place, so it lets a double tap pass before it listens. */
+function StopButton({ disabled, onPress }) {
+  const [listening, setListening] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setListening(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Tap label="Stop reply" disabled={disabled || !listening} style={[styles.round, styles.stop]} onPress={onPress}>
+      <View style={styles.square} />
+    </Tap>
+  );
+}
 
 /**
  * `onSend(text)` clears the draft once the message is safe elsewhere. With `onStop` the button stops the reply,
@@ -51,7 +66,7 @@ export function Composer({ draftId, busy, problem, onSend, onStop }) {
           aria-label="Message"
           aria-invalid={Boolean(fault)}
           aria-disabled={!open}
-          readOnly={!open}
+          readOnly={!open || (busy && !onStop)}
           placeholder="Ask a question"
           placeholderTextColor={colors.faint}
           keyboardAppearance="dark"
@@ -64,9 +79,9 @@ export function Composer({ draftId, busy, problem, onSend, onStop }) {
           {...messageBoxProps(send)}
         />
         {busy ? (
-          <ActivityIndicator aria-label="Please wait" color={colors.ink} style={styles.waiting} />
+          <ActivityIndicator aria-label="Please wait" color={colors.ink} style={styles.round} />
         ) : onStop ? (
-          <RoundButton icon="Square" label="Stop reply" fill={colors.ink} disabled={!online} onPress={onStop} />
+          <StopButton disabled={!online} onPress={onStop} />
         ) : (
           <RoundButton
             icon="ArrowUp"
@@ -110,5 +125,7 @@ const styles = StyleSheet.create({
   focused: { borderColor: colors.faint },
   faulty: { borderColor: colors.danger },
   shut: { color: colors.faint, backgroundColor: colors.card },
-  waiting: { width: TOUCH, height: TOUCH },
+  round: { width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2, alignItems: 'center' },
+  stop: { backgroundColor: colors.ink },
+  square: { width: 14, height: 14, borderRadius: 3, backgroundColor: colors.onBright },
 });

@@ -4,6 +4,7 @@ import { Icon, TextAction, Txt } from '@/shared/components';
 import { copy } from '@/shared/copy';
 import { colors, corners, flow, space } from '@/shared/theme';
 import { retryMessage } from '../services/turns';
+import { isUnsent } from '../utils/messageLists';
 
 /** The member's own message, with its failure and a retry in place. */
 export const Question = memo(function Question({ message, reason, canRetry }) {
@@ -20,7 +21,7 @@ export const Question = memo(function Question({ message, reason, canRetry }) {
           <View role="alert" style={[flow.row, styles.failure]}>
             <Icon name="CircleAlert" size={15} color={colors.danger} />
             <Txt kind="small" color={colors.danger} style={styles.reason}>
-              {reason ?? ('after' in message ? 'Not sent.' : 'No reply came.')}
+              {reason ?? (isUnsent(message) ? 'Not sent.' : 'No reply came.')}
             </Txt>
           </View>
           <TextAction

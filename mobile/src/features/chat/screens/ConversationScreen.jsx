@@ -71,7 +71,7 @@ function Conversation({ id, navigation }) {
     <ChatFrame>
       <TitleBar
         title={title ?? messages[0]?.text ?? 'Chat'}
-        canDelete={online && !deleted}
+        canDelete={online && messages.length > 0}
         onDelete={() => remove.run(id)}
       />
       {messages.length > 0 ? (
@@ -96,7 +96,7 @@ function Conversation({ id, navigation }) {
       {loaded && (
         <Composer
           draftId={draftId}
-          busy={stop.busy}
+          busy={Boolean(pending) && stop.busy}
           problem={remove.error ?? (pending && stop.error) ?? refusal}
           onSend={sendDraft}
           onStop={pending && (() => stop.run(pending))}

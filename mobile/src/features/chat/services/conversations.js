@@ -36,7 +36,7 @@ export function updateConversation(threadId, changes) {
 function store(threadId, changes) {
   if (conversationOf(threadId).deleted) return undefined;
   updateConversation(threadId, changes);
-  cacheThread(threadId, conversationOf(threadId));
+  if (changes.messages.length > 0) cacheThread(threadId, conversationOf(threadId));
   return releaseUnsent(changes.messages);
 }
 

@@ -1,8 +1,9 @@
 // Sending, retrying and stopping. The server alone knows how a turn ended, so whenever the stream does not
 // say, the thread is read again. The message's id makes posting it twice harmless.
+import { isPro } from '@wellness/core/pro';
 import { copy } from '@/shared/copy';
 import { newId } from '@/shared/device/ids';
-import { refreshProfile } from '@/storage';
+import { getProfile, refreshProfile } from '@/storage';
 import { noteQuota } from './allowance';
 import { catchServerUp, chatApi, streamTurn } from './chatApi';
 import { conversationOf, refreshConversation, storeTurn, updateConversation } from './conversations';
@@ -44,21 +45,28 @@ async function takeBack(message) {
   await releaseUnsent([message]);
 }
 
+/** The error to show. A lapse brings up the upgrade offer, unless this device's clock or profile is behind. */
+async function refusalFor(error) {
+  if (error.code !== 'pro_required') return error;
+  await refreshProfile().catch(() => {});
+  return isPro(getProfile(), Date.now()) ? { message: error.message } : error;
+}
+
 async function recover(message, error, { isNew }) {
   const { threadId } = message;
   noteQuota(error.body?.quota);
-  // If the profile cannot be read, the refusal below still says why.
-  if (error.code === 'pro_required') await refreshProfile().catch(() => {});
-  await refreshConversation(threadId);
+  const [refusal] = await Promise.all([
+    REFUSALS.includes(error.code) && refusalFor(error),
+    refreshConversation(threadId),
+  ]);
   if (!isSending(message)) return;
 
   const stored = conversationOf(threadId).messages.find(({ id }) => id === message.id);
   if (stored && stored.status !== 'failed') raiseThread(message);
-  else if (!REFUSALS.includes(error.code)) explain(message, stored ? null : `Not sent. ${error.message}`);
-  else {
-    updateConversation(threadId, { refusal: error });
+  else if (refusal) {
+    updateConversation(threadId, { refusal });
     if (isNew) await takeBack(message);
-  }
+  } else if (!stored && error.code !== 'offline') explain(message, `Not sent. ${error.message}`);
 }
 
 async function deliver(message, options) {

@@ -1,5 +1,6 @@
 // How the server's pages and turns, and this device's unsent messages, make one list.
 export const isPending = (message) => message.status === 'pending';
+export const isUnsent = (message) => 'after' in message;
 
 /** Puts a question and its reply in place, or at the end if they are new. A sent message never changes. */
 export function withTurn(messages, { message, reply }) {
@@ -29,7 +30,7 @@ export function shownMessages(stored, unsent, sendingId) {
   const shown = [...stored];
   for (const message of unsent.filter(({ id }) => !stored.some((other) => other.id === id))) {
     let index = shown.findIndex(({ id }) => id === message.after) + 1;
-    while (shown[index]?.role === 'assistant') index++;
+    while (index < shown.length && (shown[index].role === 'assistant' || isUnsent(shown[index]))) index++;
     shown.splice(message.id === sendingId ? shown.length : index, 0, message);
   }
   return shown.map((message) =>

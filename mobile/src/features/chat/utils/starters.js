@@ -25,7 +25,7 @@ export function startersFor({ goals, habits }) {
     });
   }
   const general = [...new Set([...goals, ...Object.keys(BY_GOAL)])]
-    .filter((goal) => goal in BY_GOAL && !(goal === 'habits' && habits.length > 0))
+    .filter((goal) => Object.hasOwn(BY_GOAL, goal) && !(goal === 'habits' && habits.length > 0))
     .map((goal) => BY_GOAL[goal]);
   return [...personal, ...general].slice(0, SHOWN);
 }
