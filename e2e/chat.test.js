@@ -25,7 +25,7 @@ test('check 8: a reply carries the note, and the 51st message meets the limit no
   await seedThread(person, Array(48).fill('Hello'));
   const page = await world.openChat(person);
   await see(page, '2 messages left today');
-  await press(page, WARM_UP);
+  await text(page, WARM_UP).click();
   await see(page, MOCK_ANSWER);
   await see(page, NOTE);
   await see(page, '1 message left today');
@@ -155,7 +155,7 @@ test('the model sees habits until the switch is turned off', async () => {
   const page = await world.openChat(person);
   const prompt = () => JSON.stringify(world.model.requests.at(-1).body);
   await see(page, /Juggling.* stick/);
-  await press(page, WARM_UP);
+  await text(page, WARM_UP).click();
   await see(page, NOTE);
   assert.match(prompt(), /Juggling/);
 

@@ -21,13 +21,20 @@ async function seeOneTurn(page, person, reply = MOCK_ANSWER) {
 }
 
 /** Asks, and holds the reply part-way until `finish()`. */
-async function midReply(person, options) {
-  const page = await world.openChat(person, options);
+async function midReply(person, ending) {
+  const page = await world.openChat(person);
   const rest = hold();
-  world.model.next({ steps: [...BEGINNING, rest, ' rest.'] });
+  world.model.next({ steps: [...BEGINNING, rest, ' rest.'], ending });
   await ask(page, QUESTION);
   await see(page, /Walk first/);
   return { page, finish: rest.release };
+}
+
+async function reopen(page) {
+  await page.reload();
+  await openTab(page, 'Chat');
+  await openThread(page, QUESTION);
+  await button(page, 'Stop reply').waitFor();
 }
 
 for (const [name, script] of Object.entries({
@@ -77,12 +84,19 @@ test('a first message that never arrived is listed after a restart, and can be s
 test('when the app is closed mid-reply, the reply is there on return', async () => {
   const person = await proMember(world);
   const { page, finish } = await midReply(person);
-  await page.reload();
-  await openTab(page, 'Chat');
-  await openThread(page, QUESTION);
-  await button(page, 'Stop reply').waitFor();
+  await reopen(page);
   finish();
   await seeOneTurn(page, person, /Then rest\.$/);
+});
+
+test('a turn that fails while no stream is open becomes failed, and can be retried', async () => {
+  const person = await proMember(world);
+  const { page, finish } = await midReply(person, 'cut');
+  await reopen(page);
+  finish();
+  await see(page, 'No reply came.');
+  await press(page, 'Try again');
+  await seeOneTurn(page, person);
 });
 
 test('when going to the background drops the stream, the reply is there on return', async () => {
@@ -141,7 +155,7 @@ test('a reply never reaches the next account on the device', async () => {
   const { page, finish } = await midReply(await proMember(world));
   await openFromMore(page, 'Profile');
   await press(page, 'Sign out');
-  await page.getByRole('radio', { name: 'Sign in' }).click();
+  await page.getByRole('radio', { name: 'I have an account' }).click();
   await type(page, 'E-mail', next.email);
   await type(page, 'Password', PASSWORD);
   await press(page, 'Sign in');
@@ -205,6 +219,10 @@ test('the view follows a reply, stays put once the reader scrolls, and keeps its
   await see(page, 'Move 29 is next.');
   await page.waitForTimeout(300);
   assert.equal(await topOf(question), held);
+
+  await openTab(page, 'Today');
+  await openTab(page, 'Chat');
+  await eventually(async () => assert.equal(await topOf(question), held));
 
   await press(page, 'Jump to the end');
   third.release();

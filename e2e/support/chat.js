@@ -10,7 +10,10 @@ export const NOTE = 'General wellness information, not medical advice.';
 /** A world whose server asks the scripted `world.model`. */
 export async function chatWorld() {
   const model = await startMockModel();
-  const world = Object.assign(worldForTests(() => ({ MODEL_URL: model.url })), { model });
+  const world = Object.assign(
+    worldForTests(() => ({ MODEL_URL: model.url })),
+    { model },
+  );
   after(model.close);
   world.openChat = async (person, options) => {
     const page = await world.open({ person, ...options });

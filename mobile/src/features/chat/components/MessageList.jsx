@@ -5,7 +5,7 @@ import { useOnline } from '@/shared/api';
 import { ActionError, RoundButton, TextAction, Txt } from '@/shared/components';
 import { useAction } from '@/shared/hooks/useAction';
 import { useClock, useToday } from '@/shared/hooks/useClock';
-import { flow, space } from '@/shared/theme';
+import { colors, flow, space } from '@/shared/theme';
 import { dayLabel } from '@/shared/utils/labels';
 import { useFollowing } from '../hooks/useFollowing';
 import { loadEarlierMessages } from '../services/conversations';
@@ -90,5 +90,11 @@ export function MessageList({ threadId, conversation, pro }) {
 const styles = StyleSheet.create({
   content: { padding: space.md, gap: 12 },
   turn: { gap: 12, paddingTop: space.sm },
-  jump: { position: 'absolute', bottom: 12, alignSelf: 'center', boxShadow: '0 4px 14px rgba(0, 0, 0, 0.6)' },
+  jump: {
+    position: 'absolute',
+    bottom: 12,
+    right: space.md,
+    borderColor: colors.lineStrong,
+    boxShadow: '0 4px 14px rgba(0, 0, 0, 0.6)',
+  },
 });

@@ -43,7 +43,7 @@ export function Opening({ disabled, onAsk }) {
       <Txt kind="soft">{ASK[answeredBy] ?? 'Ask'} about workouts, meals, habits or mindfulness.</Txt>
       <View style={styles.starters}>
         {starters.map(({ topic, icon, accent, text }) => (
-          <Card key={topic} label={text} disabled={disabled} style={styles.starter} onPress={() => onAsk(text)}>
+          <Card key={topic} disabled={disabled} style={styles.starter} onPress={() => onAsk(text)}>
             <Badge icon={icon} accent={accents[accent]} size={36} />
             <View style={flow.fill}>
               <Txt kind="micro">{topic}</Txt>

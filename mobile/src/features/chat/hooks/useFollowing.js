@@ -66,11 +66,13 @@ export function useFollowing({ firstId, askedId, endMatters }) {
 
   function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const { y } = contentOffset;
-    const { offset, target } = view.current;
+    const { offset, target, visible } = view.current;
     const atEnd = contentSize.height - layoutMeasurement.height - y <= SLACK;
     // A shrinking page also moves the view up, but leaves it at the end.
-    const byReader = Math.abs(y - target) > SLACK && (y < offset ? !atEnd : y > target || !view.current.follows);
-    if (byReader) view.current.follows = atEnd ? 'end' : null;
+    const strayed = Math.abs(y - target) > SLACK && (y < offset ? !atEnd : y > target || !view.current.follows);
+    // The platform moves the view too, when the keyboard or the composer resizes it.
+    const resized = Math.abs(layoutMeasurement.height - visible) > SLACK;
+    if (strayed && !resized) view.current.follows = atEnd ? 'end' : null;
     else if (atEnd) view.current.follows ??= 'end';
     view.current.offset = y;
     report(y);

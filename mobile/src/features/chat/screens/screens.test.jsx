@@ -49,7 +49,7 @@ test('a question gets a reply with its note, which a screen reader hears, above 
 
 test('a card pressed twice adds one habit, and offers the editor once that habit is deleted', async () => {
   await open();
-  await press('Teach me a breathing exercise');
+  await press(/Teach me a breathing exercise/);
   const add = await see('Add habit');
   expect(recordsOf('habit')).toEqual({});
   await act(async () => [add, add].forEach((button) => fireEvent.press(button)));

@@ -5,8 +5,8 @@ import { accents, flow, space } from '@/shared/theme';
 import { PurchaseButton } from './PurchaseButton';
 
 const BENEFITS = [
-  { icon: 'MessageCircle', text: `Chat, with ${LIMITS.chatPerDay} messages a day` },
-  { icon: 'ChartColumn', text: 'Personal insights every week' },
+  { icon: 'MessageCircle', text: `${LIMITS.chatPerDay} chat messages a day` },
+  { icon: 'ChartColumn', text: 'Weekly insights' },
   { icon: 'LifeBuoy', text: 'Priority support' },
 ];
 
