@@ -7,8 +7,10 @@ import { contentRoutes } from './content/routes.js';
 import { friendRoutes } from './friends/routes.js';
 import { accountPurge } from './deletion/purge.js';
 import { healthRoutes } from './http/health.js';
+import { insightRoutes } from './insights/routes.js';
 import { linkRoutes } from './links/routes.js';
 import { mediaRoutes } from './media/routes.js';
+import { mindfulnessRoutes } from './mindfulness/routes.js';
 import { shareRoutes } from './shares/routes.js';
 import { storeRoutes } from './store/routes.js';
 import { supportRoutes } from './support/routes.js';
@@ -28,6 +30,8 @@ export const features = [
   storeRoutes,
   supportRoutes,
   accountPurge,
+  mindfulnessRoutes,
+  insightRoutes,
   billingRoutes,
   chatRoutes,
 ];

@@ -2,12 +2,14 @@
 // function of today's date. Each row loads once, so an editor's changes and deletions stand.
 import { dailyMessages } from '../content/dailyMessages.js';
 import { habitTemplates } from '../content/habitTemplates.js';
+import { starterSessions } from '../mindfulness/starterSessions.js';
 import { routineTemplates } from '../routines/starterTemplates.js';
 import { starterProducts } from '../store/starterProducts.js';
 
 // prettier-ignore
 export const starterContent = [
   habitTemplates,
+  starterSessions,
   ...routineTemplates,
   dailyMessages,
   ...starterProducts,

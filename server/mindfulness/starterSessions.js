@@ -1,0 +1,80 @@
+// scripts/sessionAudio/generate.js makes their audio, to these lengths and patterns.
+const SESSIONS = [
+  {
+    id: 'one-minute-breath',
+    title: 'One-minute breath',
+    description: 'Six slow breaths, wherever you are.',
+    type: 'breathing',
+    lengthSec: 60,
+    inhale: 4,
+    hold: 0,
+    exhale: 6,
+  },
+  {
+    id: 'even-breathing',
+    title: 'Even breathing',
+    description: 'In, hold and out, for four counts each.',
+    type: 'breathing',
+    lengthSec: 180,
+    inhale: 4,
+    hold: 4,
+    exhale: 4,
+  },
+  {
+    id: 'long-exhale',
+    title: 'Long exhale',
+    description: 'A slower rhythm for the end of the day.',
+    type: 'breathing',
+    lengthSec: 300,
+    inhale: 4,
+    hold: 2,
+    exhale: 6,
+  },
+  {
+    id: 'come-to-your-senses',
+    title: 'Come to your senses',
+    description: 'Look, listen and feel your way back to now.',
+    type: 'short',
+    lengthSec: 120,
+  },
+  {
+    id: 'three-good-things',
+    title: 'Three good things',
+    description: 'A pause to notice what went well.',
+    type: 'short',
+    lengthSec: 180,
+  },
+  {
+    id: 'begin-the-day',
+    title: 'Begin the day',
+    description: 'Settle, then choose one thing that matters.',
+    type: 'short',
+    lengthSec: 240,
+  },
+  {
+    id: 'desk-scan',
+    title: 'Desk scan',
+    description: 'Loosen up without leaving your chair.',
+    type: 'bodyscan',
+    lengthSec: 300,
+  },
+  {
+    id: 'head-to-toe',
+    title: 'Head to toe',
+    description: 'A steady tour of the whole body.',
+    type: 'bodyscan',
+    lengthSec: 600,
+  },
+  {
+    id: 'deep-rest',
+    title: 'Deep rest',
+    description: 'Lie down for a slow scan with long silences.',
+    type: 'bodyscan',
+    lengthSec: 1200,
+  },
+];
+
+export const starterSessions = {
+  table: 'mindfulSessions',
+  rows: SESSIONS.map((session) => ({ ...session, audioUrl: `/media/sessions/${session.id}.m4a` })),
+};
