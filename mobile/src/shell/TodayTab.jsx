@@ -1,3 +1,4 @@
+import { BreathingShortcut } from '@/features/mindfulness';
 import { DailyMessageCard, ReminderNotices, UpcomingReminders } from '@/features/reminders';
 import { TodayScreen } from '@/features/today/screens/TodayScreen';
 
@@ -14,6 +15,7 @@ export function TodayTab() {
       below={
         <>
           <UpcomingReminders />
+          <BreathingShortcut />
         </>
       }
     />

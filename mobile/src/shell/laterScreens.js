@@ -5,10 +5,16 @@ import { ChatHistoryScreen } from '@/features/chat/screens/ChatHistoryScreen';
 import { ChatScreen } from '@/features/chat/screens/ChatScreen';
 import { ConversationScreen } from '@/features/chat/screens/ConversationScreen';
 import { FriendsScreen } from '@/features/friends/screens/FriendsScreen';
+import { GameScreen } from '@/features/games/screens/GameScreen';
+import { GamesScreen } from '@/features/games/screens/GamesScreen';
 import { HabitEditorPanel } from '@/features/habits/components/HabitEditorPanel';
 import { HabitScreen } from '@/features/habits/screens/HabitScreen';
 import { HabitsScreen } from '@/features/habits/screens/HabitsScreen';
 import { HabitTemplatesScreen } from '@/features/habits/screens/HabitTemplatesScreen';
+import { InsightsScreen } from '@/features/insights/screens/InsightsScreen';
+import { MindfulHistoryScreen } from '@/features/mindfulness/screens/MindfulHistoryScreen';
+import { MindfulnessScreen } from '@/features/mindfulness/screens/MindfulnessScreen';
+import { PlayerScreen } from '@/features/mindfulness/screens/PlayerScreen';
 import { ImportRoutineScreen } from '@/features/routines/screens/ImportRoutineScreen';
 import { OwnSharesScreen } from '@/features/routines/screens/OwnSharesScreen';
 import { RoutineScreen } from '@/features/routines/screens/RoutineScreen';
@@ -42,6 +48,12 @@ export const laterScreens = {
   ImportRoutine: () => ImportRoutineScreen,
   Friends: () => FriendsScreen,
   More: () => MoreScreen,
+  Mindfulness: () => MindfulnessScreen,
+  MindfulHistory: () => MindfulHistoryScreen,
+  Player: () => PlayerScreen,
+  Games: () => GamesScreen,
+  Game: () => GameScreen,
+  Insights: () => InsightsScreen,
   Store: () => StoreScreen,
   Product: () => ProductScreen,
   Cart: () => CartScreen,

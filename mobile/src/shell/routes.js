@@ -14,6 +14,10 @@ export const PUSHED = [
   'HabitTemplates',
   'Conversation',
   'ChatHistory',
+  'Mindfulness',
+  'MindfulHistory',
+  'Games',
+  'Insights',
   'Routine',
   'RoutineTemplate',
   'ShareRoutine',
@@ -30,4 +34,4 @@ export const PUSHED = [
 ];
 
 /** Full-screen activities, above the tabs. */
-export const MODALS = [];
+export const MODALS = ['Player', 'Game'];

@@ -1,4 +1,5 @@
 import { endSession } from '@/features/account';
+import { removeAllDownloads } from '@/features/mindfulness';
 import { clearReminders } from '@/features/reminders';
 import { confirm } from '@/shared/components';
 import { plural } from '@/shared/utils/labels';
@@ -9,6 +10,7 @@ const unsentCount = () => useSynced.getState().waiting + Object.keys(useProfileS
 /** Leaves nothing of the account on this device. `farewell` shows on Welcome. */
 export async function signOut(farewell) {
   await clearReminders();
+  await removeAllDownloads();
   await endSession({ erase: true, farewell });
 }
 

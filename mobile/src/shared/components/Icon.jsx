@@ -24,6 +24,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import Flame from 'lucide-react-native/icons/flame';
+import Hash from 'lucide-react-native/icons/hash';
 import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -38,6 +39,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import Package from 'lucide-react-native/icons/package';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Quote from 'lucide-react-native/icons/quote';
@@ -47,6 +49,7 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Square from 'lucide-react-native/icons/square';
 import Sun from 'lucide-react-native/icons/sun';
+import Target from 'lucide-react-native/icons/target';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -83,6 +86,7 @@ const glyphs = {
   Ellipsis,
   Flag,
   Flame,
+  Hash,
   Heart,
   Info,
   KeyRound,
@@ -97,6 +101,7 @@ const glyphs = {
   Package,
   Pause,
   Pencil,
+  PersonStanding,
   Play,
   Plus,
   Quote,
@@ -106,6 +111,7 @@ const glyphs = {
   Sparkles,
   Square,
   Sun,
+  Target,
   Trash2,
   Trophy,
   Undo2,

@@ -1,0 +1,90 @@
+import { View } from 'react-native';
+import { Bars, Card, Meter, Section, StatTiles, Txt } from '@/shared/components';
+import { accents, colors, flow } from '@/shared/theme';
+import { dateLabel, plural } from '@/shared/utils/labels';
+
+function durationLabel(seconds) {
+  return seconds > 0 && seconds < 60 ? plural(seconds, 'second') : plural(Math.round(seconds / 60), 'minute');
+}
+
+function Chart({ week, title, total, color, shareOf, describe }) {
+  const bars = week.days.map((day) => ({
+    label: dateLabel(day.date, 'EEEEE'),
+    share: shareOf(day),
+    description: `${dateLabel(day.date, 'EEEE')}: ${describe(day)}`,
+    current: day.date === week.today,
+  }));
+  return (
+    <Card style={flow.loose}>
+      <View>
+        <Txt kind="strong" role="heading" aria-level={2}>
+          {title}
+        </Txt>
+        <Txt kind="small">{total}</Txt>
+      </View>
+      <Bars bars={bars} color={color} height={56} />
+    </Card>
+  );
+}
+
+function HabitRates({ habits }) {
+  return (
+    <Section label="By habit">
+      <Card style={flow.loose}>
+        {habits.map(({ id, name, icon, completed, scheduled }) => (
+          <View key={id} style={flow.tight}>
+            <View style={flow.row}>
+              <Txt style={flow.fill}>{`${icon} ${name}`}</Txt>
+              <Txt kind="numberSmall">{`${completed}/${scheduled}`}</Txt>
+            </View>
+            <Meter share={completed / scheduled} label={name} />
+          </View>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function WeekReport({ week }) {
+  const { completed, scheduled, mindfulMinutes, workouts, days, habits } = week;
+  const ofBusiestDay = (field) => (day) => day[field] / Math.max(...days.map((other) => other[field]));
+  const mindfulSeconds = days.reduce((sum, day) => sum + day.mindfulSeconds, 0);
+  const rate = scheduled > 0 ? `${Math.round((100 * completed) / scheduled)}%` : '–';
+
+  return (
+    <>
+      <StatTiles
+        tiles={[
+          { label: 'Habits', value: rate, color: colors.done },
+          { label: 'Minutes', value: mindfulMinutes, color: accents.teal },
+          { label: 'Workouts', value: workouts, color: accents.coral },
+        ]}
+      />
+      <Chart
+        week={week}
+        title="Habit completion"
+        total={scheduled > 0 ? `${completed} of ${scheduled} done` : 'No habits have been due this week.'}
+        color={colors.done}
+        shareOf={(day) => day.completed / day.scheduled}
+        describe={(day) => `${day.completed} of ${day.scheduled} done`}
+      />
+      <Chart
+        week={week}
+        title="Mindfulness"
+        total={mindfulSeconds > 0 ? durationLabel(mindfulSeconds) : 'Play a session, and its minutes show here.'}
+        color={accents.teal}
+        shareOf={ofBusiestDay('mindfulSeconds')}
+        describe={(day) => durationLabel(day.mindfulSeconds)}
+      />
+      <Chart
+        week={week}
+        title="Workouts"
+        total={workouts > 0 ? `${workouts} logged` : 'Mark a workout routine done to count it here.'}
+        color={accents.coral}
+        shareOf={ofBusiestDay('workouts')}
+        describe={(day) => plural(day.workouts, 'workout')}
+      />
+      {habits.length > 0 && <HabitRates habits={habits} />}
+    </>
+  );
+}

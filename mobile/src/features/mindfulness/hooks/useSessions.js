@@ -1,0 +1,19 @@
+import { useEffect, useMemo } from 'react';
+import { useRecords, useRemote } from '@/storage';
+import { tidyDownloads } from '../services/downloads';
+
+/** The library, for RemoteView. It is kept, so that downloads can be found offline. */
+export function useSessions() {
+  const remote = useRemote('/sessions', { keep: true });
+  const sessions = remote.data?.sessions;
+  useEffect(() => {
+    if (sessions) tidyDownloads(sessions);
+  }, [sessions]);
+  return remote;
+}
+
+/** Newest first. */
+export function useSessionLogs() {
+  const byId = useRecords('sessionLog');
+  return useMemo(() => Object.values(byId).sort((a, b) => (a.at < b.at ? 1 : -1)), [byId]);
+}

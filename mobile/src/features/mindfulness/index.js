@@ -1,0 +1,2 @@
+export { BreathingShortcut } from './components/BreathingShortcut';
+export { removeAllDownloads } from './services/downloads';

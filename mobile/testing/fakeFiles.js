@@ -1,0 +1,54 @@
+// Stands in for expo-file-system, as strict as it is: what is missing cannot be deleted, listed or written into.
+import { basename, dirname } from 'node:path/posix';
+
+export const Paths = { document: { uri: 'file:///documents' } };
+
+/** `transfer(url)` resolves when a download's last byte has arrived. */
+export const disk = { entries: new Set(), transfer: async () => {} };
+
+function mustExist(uri) {
+  if (!disk.entries.has(uri)) throw new Error(`${uri} does not exist`);
+}
+
+class Entry {
+  constructor(parent, name) {
+    this.uri = `${parent.uri}/${name}`;
+  }
+  get name() {
+    return basename(this.uri);
+  }
+  get exists() {
+    return disk.entries.has(this.uri);
+  }
+  delete() {
+    mustExist(this.uri);
+    for (const uri of disk.entries) if (uri === this.uri || dirname(uri) === this.uri) disk.entries.delete(uri);
+  }
+}
+
+export class File extends Entry {
+  // As on Android, the file is there from the first byte.
+  static async downloadFileAsync(url, file, { idempotent } = {}) {
+    mustExist(dirname(file.uri));
+    if (file.exists && !idempotent) throw new Error('DestinationAlreadyExists');
+    disk.entries.add(file.uri);
+    await disk.transfer(url);
+  }
+  rename(name) {
+    const uri = `${dirname(this.uri)}/${name}`;
+    if (disk.entries.has(uri)) throw new Error(`${uri} already exists`);
+    this.delete();
+    disk.entries.add((this.uri = uri));
+  }
+}
+
+export class Directory extends Entry {
+  create({ idempotent } = {}) {
+    if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`);
+    disk.entries.add(this.uri);
+  }
+  list() {
+    mustExist(this.uri);
+    return [...disk.entries].filter((uri) => dirname(uri) === this.uri).map((uri) => new File(this, basename(uri)));
+  }
+}
