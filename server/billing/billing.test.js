@@ -1,17 +1,10 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import { sql } from 'kysely';
 import { testApp } from '../testing/app.js';
 import { chatSetUp, newThread } from '../testing/chat.js';
+import { runFromDocs } from '../testing/docs.js';
 
 const present = (person, platform, receipt) => person.post('/billing/receipt', { platform, receipt, proUntil: '2099' });
-
-async function runFromDocs(db, heading) {
-  const page = await readFile(new URL('../../docs/chat.md', import.meta.url), 'utf8');
-  const [, statement] = /```sql\n([^]*?)```/.exec(page.slice(page.indexOf(`# ${heading}\n`)));
-  return (await sql.raw(statement).execute(db)).rows;
-}
 
 test('a test receipt turns Pro on for 30 days and off again, and nothing else does', async (t) => {
   const person = await (await testApp(t, { now: '2026-06-01T12:00Z' })).signUp();
@@ -51,14 +44,14 @@ test('outside local mode a verifier decides, and never sees a test receipt', asy
 test('the manual’s SQL grants Pro to one member until its date, and lists reports', async (t) => {
   const { api } = await chatSetUp(t, { now: '2029-12-31T23:00Z' });
   const [member, other] = [await api.signUp({ email: 'Member@example.com' }), await api.signUp()];
-  await runFromDocs(api.db, 'Granting Pro');
+  await runFromDocs(api.db, 'chat.md', 'Granting Pro');
   const thread = await newThread(member);
   const { reply } = (await thread.send('Hello')).body;
   assert.equal((await other.get('/me')).body.user.tier, 'free');
 
   await member.post(`/chat/messages/${reply.id}/report`, { reason: 'Wrong' });
   assert.deepEqual(
-    (await runFromDocs(api.db, 'Reported replies')).map(({ reason }) => reason),
+    (await runFromDocs(api.db, 'chat.md', 'Reported replies')).map(({ reason }) => reason),
     ['Wrong'],
   );
 

@@ -15,7 +15,7 @@ import { useAction } from '@/shared/hooks/useAction';
 import { colors, flow } from '@/shared/theme';
 
 const CONSEQUENCES = [
-  ['LogOut', 'Every device is signed out now, and the routines you shared stop working.'],
+  ['LogOut', 'Every device is signed out now, and your share codes stop working.'],
   ['Trash2', 'Your habits, routines, chats, friends, orders and all your other records are erased within 30 days.'],
   ['Crown', 'This does not end a Pro subscription. Cancel it in the App Store or Google Play first.'],
 ];

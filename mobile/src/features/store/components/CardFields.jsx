@@ -34,6 +34,7 @@ export function CardFields({ form }) {
   const shaped = (name, shape) => ({
     ...form.field(name),
     inputMode: 'numeric',
+    returnKeyType: 'done', // The iOS number pad has no other key that closes it.
     onChange: (text) => form.set({ [name]: shape(text) }),
   });
   return (

@@ -1,0 +1,119 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY_MS } from '../../core/index.js';
+import { findUserRow } from '../accounts/users.js';
+import { recordTypes } from '../sync/recordTypes.js';
+import { testApp } from '../testing/app.js';
+import { eventually, newThread, signUpPro } from '../testing/chat.js';
+import { PASSWORD } from '../testing/client.js';
+import { openConsole } from '../testing/console.js';
+import { createStorage, spawnServer } from '../testing/process.js';
+import { shareRoutine, workout } from '../testing/routines.js';
+import { ADDRESS, order, setStatus } from '../testing/store.js';
+import { change, Device, habitChange, logChange } from '../testing/sync.js';
+import { dumpTables } from '../testing/tables.js';
+
+// Tables that belong to nobody. Any other must be filled by useEveryFeature.
+const SHARED_TABLES = [
+  ...['stamps', 'starter_items', 'daily_messages', 'habit_templates', 'mindful_sessions'],
+  ...['routine_templates', 'template_exercises', 'template_meals', 'products', 'product_images', 'product_variants'],
+];
+
+async function ok(call) {
+  const { status, body } = await call;
+  assert.ok(status < 300, JSON.stringify(body));
+  return body;
+}
+
+/** Makes an account that has `word` in everything it wrote. */
+async function useEveryFeature(api, word, friend) {
+  const person = await signUpPro(api, { email: `${word}@example.com`, displayName: word, pushToken: word });
+  const { routine, code } = await shareRoutine(person, workout({ name: word }), { showToFriends: true });
+  const habit = habitChange({ name: word });
+  const at = '2026-06-01T08:00:00Z';
+  const changes = [
+    routine,
+    habit,
+    change('workoutLog', { routineId: routine.id, name: word, date: '2026-06-01' }),
+    change('sessionLog', { sessionId: 'any', title: word, lengthSec: 60, secondsPlayed: 50, at }),
+    change('gameScore', { game: 'logic', score: 7, at }),
+  ];
+  assert.deepEqual(changes.map(({ type }) => type).sort(), Object.keys(recordTypes).sort());
+  assert.deepEqual((await new Device(person).push(...changes, logChange(habit.id))).rejected, []);
+
+  const { reply } = await ok((await newThread(person)).send(`How do I warm up, ${word}?`));
+  await ok(person.post(`/chat/messages/${reply.id}/report`, { reason: word }));
+  await ok(person.post('/invites/accept', { code: friend.user.inviteCode }));
+  await ok(person.post('/cheers', { toId: friend.id }));
+  await ok(friend.post('/cheers', { toId: person.id }));
+  const placed = await ok(person.post('/orders', order(undefined, { shipping: { ...ADDRESS, name: word } })));
+  await setStatus(api.db, placed.order.id, 'shipped');
+  await ok(person.post('/support', { subject: word, body: word }));
+  await ok(api.post('/auth/magic', { email: person.email }));
+  await api.post('/auth/login', { email: person.email, password: 'not the password' });
+  return { person, code };
+}
+
+const personalTables = (dump) => Object.keys(dump).filter((name) => !SHARED_TABLES.includes(name));
+const exists = async (db, { id }) => Boolean(await findUserRow(db, 'id', id));
+
+test('the purge leaves no trace of an account in any table, and every other account whole', async (t) => {
+  const api = await testApp(t, { now: '2026-06-01T12:00Z', env: { RATE_LIMITS: 'on' } });
+  const { person: friend } = await useEveryFeature(api, 'bystander', await api.signUp());
+  const before = await dumpTables(api.db);
+  const { person, code } = await useEveryFeature(api, 'zanzibar', friend);
+  const during = await dumpTables(api.db);
+  for (const name of personalTables(during)) {
+    assert.ok(during[name].length > before[name].length, `Nothing was put in ${name}, so its purge is untested`);
+  }
+
+  await ok(person.delete('/me'));
+  assert.equal((await friend.get(`/shares/${code}`)).status, 404);
+  const signIn = { email: person.email, password: PASSWORD };
+  assert.equal((await api.post('/auth/login', signIn)).body.error.code, 'deletion_pending');
+
+  api.clock.advance(7 * DAY_MS);
+  await Promise.all(['purge-accounts', 'purge-accounts', 'forget-attempts'].map((job) => api.app.runJob(job)));
+  const after = await dumpTables(api.db);
+  const traces = new RegExp([person.id, 'zanzibar', person.user.inviteCode, code].join('|'));
+  for (const [name, rows] of Object.entries(after)) assert.doesNotMatch(rows.join(), traces, name);
+  // Attempts are counted under a hash, and lapse for everyone.
+  const expected = { ...before, attempts: [] };
+  for (const name of personalTables(after)) assert.deepEqual(after[name].sort(), expected[name].sort(), name);
+  assert.deepEqual(api.logs, []);
+  assert.notEqual((await api.signUp(signIn)).id, person.id);
+});
+
+test('the purge comes after 7 days, or after 25 while a paid order waits to be shipped', async (t) => {
+  const api = await testApp(t, { now: '2026-06-01T12:00Z' });
+  const people = [await api.signUp(), await api.signUp(), await api.signUp()];
+  const { order: shippedLate } = await ok(people[1].post('/orders', order()));
+  await ok(people[2].post('/orders', order()));
+  for (const person of people) await ok(person.delete('/me'));
+
+  async function remainingAfter(ms) {
+    api.clock.advance(ms);
+    await api.app.runJob('purge-accounts');
+    return Promise.all(people.map((person) => exists(api.db, person)));
+  }
+  assert.deepEqual(await remainingAfter(7 * DAY_MS - 1), [true, true, true]);
+  assert.deepEqual(await remainingAfter(1), [false, true, true]);
+  await setStatus(api.db, shippedLate.id, 'shipped');
+  assert.deepEqual(await remainingAfter(18 * DAY_MS - 1), [false, false, true]);
+  assert.deepEqual(await remainingAfter(1), [false, false, false]);
+});
+
+test('a server that was down purges as it starts', async (t) => {
+  const storage = await createStorage();
+  let server = await spawnServer({ env: storage.env });
+  const db = await openConsole(storage.env);
+  t.after(async () => {
+    await Promise.all([db.destroy(), server.stop()]);
+    await storage.remove();
+  });
+  const person = await server.signUp();
+  await server.stop();
+  await db.updateTable('users').set({ deletionRequestedAt: '2020-01-01T00:00:00.000Z' }).execute();
+  server = await spawnServer({ env: storage.env });
+  assert.ok(await eventually(async () => !(await exists(db, person))));
+});
