@@ -70,7 +70,7 @@ test('deleting an account asks first, erases this device, signs out the others a
 
   await otherDevice.reload();
   await type(otherDevice, 'E-mail', person.email);
-  await otherDevice.getByRole('radio', { name: 'Sign in' }).click();
+  await otherDevice.getByRole('radio', { name: 'I have an account' }).click();
   await type(otherDevice, 'Password', PASSWORD);
   await press(otherDevice, 'Sign in');
   await see(otherDevice, /^This account is being deleted/);

@@ -1,5 +1,7 @@
 // Erases the accounts whose owners asked for it. Every row of an account cascades from its row in `users`.
+import { sql } from 'kysely';
 import { DAY_MS } from '../../core/index.js';
+import { isSqlite } from '../database/open.js';
 import { transact } from '../database/transactions.js';
 import { iso } from '../platform/time.js';
 
@@ -31,11 +33,16 @@ const purgeAccount = (db, id, due) =>
   });
 
 export async function accountPurge(app) {
+  // SQLite would otherwise leave deleted text readable in its file and its log.
+  const pragma = (text) => isSqlite(app.db) && sql.raw(`pragma ${text}`).execute(app.db);
+  await pragma('secure_delete = on');
+
   app.schedule('purge-accounts', '*/10 * * * *', async () => {
     const due = isDue(app.now());
     const accounts = await app.db.selectFrom('users').select('id').where(due).orderBy('id').execute();
     // One that fails is logged and holds up no other.
     for (const { id } of accounts) await app.inBackground('Purging an account', purgeAccount(app.db, id, due));
+    if (accounts.length > 0) await pragma('wal_checkpoint(truncate)');
   });
   app.addHook('onListen', async () => {
     app.inBackground('purge-accounts', app.runJob('purge-accounts'));

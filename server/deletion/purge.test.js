@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { test } from 'node:test';
-import { DAY_MS } from '../../core/index.js';
+import { DAY_MS, shiftDate } from '../../core/index.js';
 import { findUserRow } from '../accounts/users.js';
 import { recordTypes } from '../sync/recordTypes.js';
 import { testApp } from '../testing/app.js';
@@ -10,7 +12,7 @@ import { openConsole } from '../testing/console.js';
 import { createStorage, spawnServer } from '../testing/process.js';
 import { shareRoutine, workout } from '../testing/routines.js';
 import { ADDRESS, order, setStatus } from '../testing/store.js';
-import { change, Device, habitChange, logChange } from '../testing/sync.js';
+import { change, Device, fillAccount, habitChange } from '../testing/sync.js';
 import { dumpTables } from '../testing/tables.js';
 
 // Tables that belong to nobody. Any other must be filled by useEveryFeature.
@@ -18,6 +20,9 @@ const SHARED_TABLES = [
   ...['stamps', 'starter_items', 'daily_messages', 'habit_templates', 'mindful_sessions'],
   ...['routine_templates', 'template_exercises', 'template_meals', 'products', 'product_images', 'product_variants'],
 ];
+
+// Long enough for the server to keep a packed copy of it.
+const LONG_HISTORY = Array.from({ length: 600 }, (_, days) => shiftDate('2026-06-01', -days));
 
 async function ok(call) {
   const { status, body } = await call;
@@ -39,7 +44,9 @@ async function useEveryFeature(api, word, friend) {
     change('gameScore', { game: 'logic', score: 7, at }),
   ];
   assert.deepEqual(changes.map(({ type }) => type).sort(), Object.keys(recordTypes).sort());
-  assert.deepEqual((await new Device(person).push(...changes, logChange(habit.id))).rejected, []);
+  assert.deepEqual((await new Device(person).push(...changes)).rejected, []);
+  await fillAccount(person, 1, LONG_HISTORY);
+  await ok(person.get('/insights'));
 
   const { reply } = await ok((await newThread(person)).send(`How do I warm up, ${word}?`));
   await ok(person.post(`/chat/messages/${reply.id}/report`, { reason: word }));
@@ -102,6 +109,24 @@ test('the purge comes after 7 days, or after 25 while a paid order waits to be s
   assert.deepEqual(await remainingAfter(18 * DAY_MS - 1), [false, false, true]);
   assert.deepEqual(await remainingAfter(1), [false, false, false]);
 });
+
+test(
+  "an erased account's words are gone from the SQLite files too",
+  { skip: Boolean(process.env.TEST_DATABASE_URL) },
+  async (t) => {
+    const storage = await createStorage();
+    const sqliteFile = join(storage.env.DATA_DIR, 'wellness.sqlite');
+    const api = await testApp(t, { config: { sqliteFile } });
+    t.after(storage.remove);
+    const onDisk = async () => Buffer.concat([await readFile(sqliteFile), await readFile(`${sqliteFile}-wal`)]);
+    const { person } = await useEveryFeature(api, 'zanzibar', await api.signUp());
+    await ok(person.delete('/me'));
+    assert.ok((await onDisk()).includes('zanzibar'));
+    api.clock.advance(7 * DAY_MS);
+    await api.app.runJob('purge-accounts');
+    assert.ok(!(await onDisk()).includes('zanzibar'));
+  },
+);
 
 test('a server that was down purges as it starts', async (t) => {
   const storage = await createStorage();
