@@ -32,10 +32,10 @@ export function LogicGame({ title, accent, onFinish }) {
       <Meter share={picks.length / puzzles.length} label="Sequences answered" color={accent} />
       <Card accent={accent} style={styles.sequence}>
         <Txt kind="number" centred style={styles.terms}>
-          {`${terms.join(', ')}, `}
-          <Txt kind="number" color={accent} style={styles.terms}>
-            {answered ? answer : '?'}
-          </Txt>
+          {`${terms.join(', ')},`}
+        </Txt>
+        <Txt kind="numberHero" color={accent} centred>
+          {answered ? answer : '?'}
         </Txt>
       </Card>
       <View role="status" style={styles.verdict}>

@@ -97,7 +97,7 @@ export function Player({ session }) {
           </Txt>
         )}
       </View>
-      {idle && <DownloadControl session={session} />}
+      {state === 'ready' && <DownloadControl session={session} />}
       {idle && <RecentLogs sessionId={session.id} />}
     </Page>
   );

@@ -13,7 +13,7 @@ const between = (label, min, max) => ({
 });
 
 export const LENGTH_FILTERS = [
-  between('Any length', 0, Infinity),
+  between('Any', 0, Infinity),
   between('1–3 min', 1, 3),
   between('4–9 min', 4, 9),
   between('10–20 min', 10, 20),
