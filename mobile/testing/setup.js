@@ -20,3 +20,5 @@ jest.mock('expo-secure-store', () => {
   };
 });
 jest.mock('expo-notifications', () => require('./fakeNotifications'));
+jest.mock('expo-av', () => require('./fakeAudio'));
+jest.mock('expo-file-system', () => require('./fakeFiles'));

@@ -10,8 +10,6 @@ import { useConnection } from '@/shared/api';
 import { closeAccount, openAccount, recordsOf } from '@/storage';
 import { Player } from './Player';
 
-jest.mock('expo-av', () => require('../../../../testing/fakeAudio'));
-jest.mock('expo-file-system', () => require('../../../../testing/fakeFiles'));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),

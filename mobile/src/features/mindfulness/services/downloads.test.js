@@ -1,8 +1,6 @@
 import { disk } from '../../../../testing/fakeFiles';
 import { audioSource, download, removeAllDownloads, removeDownload, tidyDownloads } from './downloads';
 
-jest.mock('expo-file-system', () => require('../../../../testing/fakeFiles'));
-
 const OURS = { audioUrl: '/media/sessions/desk-scan.m4a' };
 const HOSTED = { audioUrl: 'https://cdn.example.com/rain.mp3?v=1.2' };
 const STREAM = `${process.env.EXPO_PUBLIC_API_URL}/media/sessions/desk-scan.m4a`;
