@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './src/shell/App';
+import { startApp } from './src/shell/startApp';
 
+startApp();
 registerRootComponent(App);

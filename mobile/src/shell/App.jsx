@@ -3,11 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { restoreSession, useSession } from '@/features/account';
 import { askForNotifications, clearReminders } from '@/features/reminders';
-import { API_URL_PROBLEM, startConnectionMonitor } from '@/shared/api';
+import { API_URL_PROBLEM } from '@/shared/api';
 import { ConfirmHost, ToastHost } from '@/shared/components';
 import { copy } from '@/shared/copy';
 import { useFontsReady } from '@/shared/device/fonts';
-import { startClock } from '@/shared/hooks/useClock';
 import { colors } from '@/shared/theme';
 import { useProfile } from '@/storage';
 import { DeviceRoot } from './DeviceRoot';
@@ -48,11 +47,6 @@ function Stage() {
 
 function Running() {
   const fontsReady = useFontsReady();
-  useEffect(() => {
-    const stops = [startClock(), startConnectionMonitor()];
-    restoreSession();
-    return () => stops.forEach((stop) => stop());
-  }, []);
   if (!fontsReady) return null;
 
   return (

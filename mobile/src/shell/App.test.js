@@ -5,6 +5,7 @@ import * as Notifications from 'expo-notifications';
 import { syncNow } from '@/storage';
 import { PASSWORD, routeApiTo, startRealServer } from '../../testing/realServer';
 import { App } from './App';
+import { startApp } from './startApp';
 
 jest.mock('@/shared/device/fonts', () => ({ useFontsReady: () => true }));
 jest.mock('@/shared/device/links', () => ({ watchLinks: () => () => {} }));
@@ -13,16 +14,22 @@ const patiently = { timeout: 30_000 };
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }, patiently));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label, {}, patiently), text);
 const see = (text) => screen.findAllByText(text, {}, patiently);
-const pendingTitles = async () => (await Notifications.getAllScheduledNotificationsAsync()).map(({ content }) => content.title);
+const pendingTitles = async () =>
+  (await Notifications.getAllScheduledNotificationsAsync()).map(({ content }) => content.title);
 
 let server;
+let stopApp;
 beforeAll(async () => {
   server = await startRealServer();
   routeApiTo(server.send);
 });
-afterAll(() => server.stop());
+afterAll(() => {
+  stopApp();
+  return server.stop();
+});
 
 test('a new person adds Hydration with a reminder, checks it off, visits each tab and signs out', async () => {
+  stopApp = startApp();
   render(<App />);
   await type('E-mail', 'sam@example.com');
   await type('Password', PASSWORD);
@@ -32,7 +39,9 @@ test('a new person adds Hydration with a reminder, checks it off, visits each ta
   await press('Choose a template');
   await press(/Hydration/);
   await press('Add a reminder');
-  fireEvent(screen.getByLabelText('Reminder 1'), 'change', { nativeEvent: { timestamp: Date.UTC(2026, 0, 1, 19, 45) } });
+  fireEvent(screen.getByLabelText('Reminder 1'), 'change', {
+    nativeEvent: { timestamp: Date.UTC(2026, 0, 1, 19, 45) },
+  });
   await press('Save habit');
   await press('Check off Hydration');
   await see('1/8');

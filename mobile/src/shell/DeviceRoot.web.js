@@ -1,9 +1,5 @@
 import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { enableScreens } from 'react-native-screens';
-
-// Takes inactive tabs out of the layout, and so out of the keyboard's reach.
-enableScreens();
 
 const firstMetrics = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },

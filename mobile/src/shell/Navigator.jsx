@@ -1,13 +1,9 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Stack, Tab } from './navigators';
 import { onDemand } from './onDemand';
 import { RecoveryBoundary } from './Recovery';
 import { MODALS, PUSHED, TABS } from './routes';
 import { TabBar } from './TabBar';
 import { TodayTab } from './TodayTab';
-
-const Stack = createNativeStackNavigator();
-const Tab = createBottomTabNavigator();
 
 const bare = { headerShown: false };
 const modal = { presentation: 'fullScreenModal' };
@@ -40,7 +36,7 @@ function Tabs() {
 
 export function Navigator() {
   return (
-    <Stack.Navigator screenOptions={bare}>
+    <Stack.Navigator screenOptions={bare} screenLayout={guarded}>
       <Stack.Screen name="Tabs" component={Tabs} />
       {modalScreens}
     </Stack.Navigator>

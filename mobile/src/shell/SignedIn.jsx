@@ -2,6 +2,8 @@ import { useEffect } from 'react';
 import { followDeviceSettings } from '@/features/account';
 import { keepHabitTemplates, useHabitEditor } from '@/features/habits';
 import { startReminders } from '@/features/reminders';
+import { useAfterFirstPaint } from '@/shared/hooks/useAfterFirstPaint';
+import { syncSoon } from '@/storage';
 import { openInTab } from './navigationRef';
 import { Navigator } from './Navigator';
 import { loadLaterScreens, onDemand } from './onDemand';
@@ -9,25 +11,18 @@ import { followPendingLinks } from './pendingLinks';
 
 const HabitEditor = onDemand('HabitEditor', { overlay: true });
 
-// Long enough for Today to paint first.
-const PREFETCH_MS = 600;
-
 export function SignedIn() {
   const editing = useHabitEditor((editor) => editor.habit !== null);
+  const painted = useAfterFirstPaint();
 
   useEffect(() => {
-    const timer = setTimeout(() => {
-      loadLaterScreens();
-      keepHabitTemplates();
-    }, PREFETCH_MS);
-    const stops = [
-      () => clearTimeout(timer),
-      followDeviceSettings(),
-      followPendingLinks(),
-      startReminders({ onOpen: () => openInTab('Today') }),
-    ];
+    if (!painted) return undefined;
+    syncSoon(0);
+    loadLaterScreens();
+    keepHabitTemplates();
+    const stops = [followDeviceSettings(), followPendingLinks(), startReminders({ onOpen: () => openInTab('Today') })];
     return () => stops.forEach((stop) => stop());
-  }, []);
+  }, [painted]);
 
   return (
     <>

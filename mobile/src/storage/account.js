@@ -5,6 +5,7 @@ import { oneTabAtATime, onOtherTabWrite } from '@/shared/device/otherTabs';
 import { currentAccount, setCurrentAccount } from './current';
 import { accountDisk } from './disk';
 import { exchange } from './exchange';
+import { preloadKept } from './kept';
 import { loadProfile, pushProfileEdits, refreshProfile } from './profile';
 import { useSynced } from './records';
 import { createReplica } from './replica';
@@ -38,7 +39,7 @@ export async function openAccount(user) {
   let reloadTimer;
   const account = { id: user.id, disk, replica };
   setCurrentAccount(account);
-  await Promise.all([replica.load(), loadProfile(user)]);
+  await Promise.all([replica.load(), preloadKept().then(() => loadProfile(user))]);
 
   const loop = startSyncLoop(sync, (syncError) => useSynced.setState({ syncError }));
   const stopWatching = onOtherTabWrite((key) => {
@@ -47,8 +48,8 @@ export async function openAccount(user) {
     reloadTimer = setTimeout(() => alone(replica.load), OTHER_TAB_SETTLE_MS);
   });
   Object.assign(account, { syncNow: loop.now, syncSoon: loop.soon, stops: [loop.stop, stopWatching] });
-  // With a copy on the device, painting it comes first.
-  loop.soon(useSynced.getState().complete ? undefined : 0);
+  // With a copy on the device, painting it comes first, and the shell asks for the first sync.
+  if (!useSynced.getState().complete) loop.soon(0);
 }
 
 /** With `erase`, nothing of the account stays; without, its records and unsent changes wait for its next sign-in. */

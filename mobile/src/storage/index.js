@@ -20,6 +20,7 @@ export {
   recordsOf,
   saveRecord,
   syncNow,
+  syncSoon,
   useLog,
   useRecord,
   useRecords,

@@ -4,8 +4,15 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import { currentAccount, perAccount } from './current';
 import { useSynced } from './records';
+import { isReplicaKey } from './replicaFiles';
 
 const useValues = perAccount(create(() => ({})));
+
+/** Reads all but the caches ahead, so that the first frame has them. */
+export async function preloadKept() {
+  const keys = await currentAccount().disk.keys();
+  await Promise.all(keys.filter((key) => !isReplicaKey(key) && !key.startsWith('cache:')).map(readKept));
+}
 
 /** Resolves to the value, or to null if there is none or it is damaged. */
 export async function readKept(key) {

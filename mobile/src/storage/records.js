@@ -51,6 +51,8 @@ export const deleteRecord = (type, id) => change(type, id, { deleted: true });
 /** Adds a signed count to a day. The server applies each `id` once. Resolves when it is on disk. */
 export const logCount = (habitId, date, count, id = newId()) => change('log', id, { data: { habitId, date, count } });
 
+export const syncSoon = (delay) => currentAccount()?.syncSoon(delay);
+
 /** Resolves when the server has every change made so far; rejects with the ApiError that prevented it. */
 export const syncNow = () => currentAccount().syncNow();
 

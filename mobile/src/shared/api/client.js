@@ -1,4 +1,3 @@
-import axios from 'axios';
 import { API_URL } from './address';
 import { setOnline } from './connection';
 import { toApiError } from './errors';
@@ -14,6 +13,7 @@ export function setSigner(signer) {
 
 async function send(config, token) {
   try {
+    const { default: axios } = await import('axios'); // Not needed for the first screen.
     const response = await axios.request({
       baseURL: API_URL,
       timeout: TIMEOUT_MS,

@@ -1,12 +1,11 @@
-import { FontDisplay, useFonts } from 'expo-font';
+import { useEffect } from 'react';
 import { fontFiles } from '../theme/fontFiles';
-
-const swapped = Object.fromEntries(
-  Object.entries(fontFiles).map(([name, uri]) => [name, { uri, display: FontDisplay.SWAP }]),
-);
 
 /** The browser swaps each font in as it arrives, so nothing waits. */
 export function useFontsReady() {
-  useFonts(swapped);
+  useEffect(() => {
+    for (const [name, url] of Object.entries(fontFiles))
+      document.fonts.add(new FontFace(name, `url("${url}")`, { display: 'swap' }));
+  }, []);
   return true;
 }

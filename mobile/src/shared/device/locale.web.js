@@ -1,5 +1,18 @@
 // expo-localization's web version reports neither the week's first day nor the clock style.
-export const deviceTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+export function readClock() {
+  const now = new Date();
+  const wall = new Date(now - now.getTimezoneOffset() * 60_000).toISOString();
+  let timeZone;
+  return {
+    today: wall.slice(0, 10),
+    time: wall.slice(11, 16),
+    // Intl's first use is slow, and Today's first frame needs no zone name.
+    get timeZone() {
+      return (timeZone ??= new Intl.DateTimeFormat().resolvedOptions().timeZone);
+    },
+  };
+}
 
 export const uses24HourClock = () => !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
 

@@ -1,13 +1,6 @@
-import { wallClock } from '@wellness/core/zones';
 import { create } from 'zustand';
 import { onForeground } from '../device/foreground';
-import { deviceTimeZone } from '../device/locale';
-
-function readClock() {
-  const timeZone = deviceTimeZone();
-  const { date, time } = wallClock(Date.now(), timeZone);
-  return { today: date, time, timeZone };
-}
+import { readClock } from '../device/locale';
 
 /** The device's date, HH:mm and zone. Everything reads them here, so the whole app turns over together. */
 export const useClock = create(readClock);
@@ -16,12 +9,16 @@ export const useToday = () => useClock((clock) => clock.today);
 
 export function startClock() {
   let timer;
-  function tick() {
+  function awaitNextMinute() {
     clearTimeout(timer);
-    useClock.setState(readClock());
     timer = setTimeout(tick, 60_000 - (Date.now() % 60_000));
   }
-  tick();
+  function tick() {
+    useClock.setState(readClock());
+    awaitNextMinute();
+  }
+  useClock.setState(readClock(), true); // Replacing, unlike merging, reads no field.
+  awaitNextMinute();
   const stopWatching = onForeground(tick);
   return () => {
     clearTimeout(timer);

@@ -13,7 +13,11 @@ function adopt(signIn) {
   signer?.end();
   signer = createSigner(signIn, {
     onExpired: () =>
-      endSession({ erase: false, farewell: 'Your sign-in has expired. Your changes are safe; sign in again to send them and restart your reminders.' }),
+      endSession({
+        erase: false,
+        farewell:
+          'Your sign-in has expired. Your changes are safe; sign in again to send them and restart your reminders.',
+      }),
     onUnsaved: () => useSynced.setState({ unsaved: true }),
   });
   setSigner(signer);

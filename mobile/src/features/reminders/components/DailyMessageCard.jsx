@@ -2,11 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Txt } from '@/shared/components';
 import { useToday } from '@/shared/hooks/useClock';
 import { accents, flow } from '@/shared/theme';
-import { messageOn, useDailyMessages } from '../services/dailyMessages';
+import { useKept } from '@/storage';
+import { KEPT_MESSAGES, messageOn, useDailyMessages } from '../services/dailyMessages';
 
 export function DailyMessageCard() {
   const today = useToday();
-  const text = useDailyMessages(({ messages }) => messageOn(messages, today));
+  const kept = useKept(KEPT_MESSAGES); // There for the first frame, before the reminders have started.
+  const text = useDailyMessages(({ messages }) => messageOn(messages ?? kept, today));
   const isLoading = useDailyMessages(({ messages, fetching }) => messages === null || fetching);
   const absence = isLoading ? "Fetching today's message…" : 'No message yet. It arrives when you are next online.';
   return (

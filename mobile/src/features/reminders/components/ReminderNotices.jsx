@@ -24,7 +24,7 @@ const WITHOUT_PERMISSION = {
 
 export function ReminderNotices() {
   const { permission, refused, failed, coveredUntil } = useReminderStatus();
-  const timeZone = useClock((clock) => clock.timeZone);
+  const timeZone = useClock((clock) => coveredUntil && clock.timeZone);
 
   const lacking = WITHOUT_PERMISSION[permission === 'askable' && refused ? 'blocked' : permission];
   if (lacking) return <Notice tone="warning" icon="BellOff" title="Reminders will not fire" {...lacking} />;

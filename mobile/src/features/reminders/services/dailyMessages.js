@@ -4,7 +4,7 @@ import { api } from '@/shared/api';
 import { useClock } from '@/shared/hooks/useClock';
 import { perAccount, readKept, writeKept } from '@/storage';
 
-const KEPT = 'daily-messages';
+export const KEPT_MESSAGES = 'daily-messages';
 const DAYS_AHEAD = 14;
 
 /** `messages` are `{ date, text }`, oldest first, or null until the disk has been read. */
@@ -14,7 +14,7 @@ export const useDailyMessages = perAccount(create(() => ({ messages: null, fetch
 export const messageOn = (messages, date) => messages?.findLast((message) => message.date <= date)?.text;
 
 export async function loadDailyMessages() {
-  const kept = (await readKept(KEPT)) ?? [];
+  const kept = (await readKept(KEPT_MESSAGES)) ?? [];
   useDailyMessages.setState(({ messages }) => ({ messages: messages ?? kept }));
 }
 
@@ -30,7 +30,7 @@ export async function refreshDailyMessages(signal) {
     });
     const messages = message ? [{ ...message, date: today }, ...upcoming] : [];
     useDailyMessages.setState({ messages });
-    await writeKept(KEPT, messages);
+    await writeKept(KEPT_MESSAGES, messages);
   } catch {
     useDailyMessages.setState({ fetchedOn: null });
   } finally {

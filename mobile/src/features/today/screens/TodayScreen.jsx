@@ -2,13 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { shiftDate, toDay, weekdayOf } from '@wellness/core/dates';
 import { ruleOn } from '@wellness/core/habitRules';
 import { useCallback, useMemo, useState } from 'react';
+import { Dimensions } from 'react-native';
 import { HabitsGate, useHabits } from '@/features/habits';
 import { ListPage, Pager, Section, TextAction, Txt } from '@/shared/components';
+import { useAfterFirstPaint } from '@/shared/hooks/useAfterFirstPaint';
 import { useToday } from '@/shared/hooks/useClock';
 import { dateLabel, dayLabel } from '@/shared/utils/labels';
 import { CheckRow } from '../components/CheckRow';
 import { DayRing } from '../components/DayRing';
 import { SyncNotices, SyncStatus } from '../components/SyncNotices';
+
+// The first frame draws only the rows that can be on the screen.
+const LEAST_ABOVE_ROWS = 420;
+const LEAST_ROW = 84;
 
 // An earlier day also lists habits that began later, so that it can be filled in.
 const isListed = (habit, date, today) =>
@@ -24,6 +30,8 @@ export function TodayScreen({ above, below }) {
   const [paged, setPaged] = useState(null);
   const date = paged?.on === today ? paged.date : today;
   const listed = useMemo(() => habits.filter((habit) => isListed(habit, date, today)), [habits, date, today]);
+  const painted = useAfterFirstPaint();
+  const firstRows = Math.ceil((Dimensions.get('window').height - LEAST_ABOVE_ROWS) / LEAST_ROW);
   const open = useCallback((id) => navigation.navigate('Habit', { id }), [navigation]);
   const renderItem = useCallback(({ item }) => <CheckRow habit={item} date={date} onOpen={open} />, [date, open]);
 
@@ -53,8 +61,8 @@ export function TodayScreen({ above, below }) {
           {habits.length === 0 ? <HabitsGate /> : progress}
         </>
       }
-      list={{ data: listed, renderItem }}
-      after={below}
+      list={{ data: painted ? listed : listed.slice(0, firstRows), renderItem }}
+      after={painted && below}
     />
   );
 }
