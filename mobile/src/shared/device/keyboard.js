@@ -6,3 +6,5 @@ export {
 // A phone's multiline box grows by itself, and its return key starts a new line.
 export const messageBoxStyle = null;
 export const messageBoxProps = () => ({});
+
+export const DISMISS_ON_DRAG = 'on-drag';

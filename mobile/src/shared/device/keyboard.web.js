@@ -13,3 +13,6 @@ export const messageBoxProps = (onSend) => ({
     onSend();
   },
 });
+
+// The web's 'on-drag' takes the focus at any scroll, even the one that follows a reply.
+export const DISMISS_ON_DRAG = 'none';

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useOnline } from '@/shared/api';
 import { ActionError, RoundButton, TextAction, Txt } from '@/shared/components';
+import { DISMISS_ON_DRAG } from '@/shared/device/keyboard';
 import { useAction } from '@/shared/hooks/useAction';
 import { useClock, useToday } from '@/shared/hooks/useClock';
 import { colors, flow, space } from '@/shared/theme';
@@ -48,7 +49,7 @@ export function MessageList({ threadId, conversation, pro }) {
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode={DISMISS_ON_DRAG}
         {...following.scrollProps}
       >
         <View ref={following.content} collapsable={false} role="log" aria-label="Messages" style={styles.content}>

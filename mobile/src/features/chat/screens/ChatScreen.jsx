@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsPro } from '@/features/pro';
 import { useOnline } from '@/shared/api';
 import { Section, TextAction, Txt } from '@/shared/components';
+import { DISMISS_ON_DRAG } from '@/shared/device/keyboard';
 import { useAction } from '@/shared/hooks/useAction';
 import { flow, space } from '@/shared/theme';
 import { ChatFrame } from '../components/ChatFrame';
@@ -38,7 +39,7 @@ export function ChatScreen({ navigation }) {
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode={DISMISS_ON_DRAG}
         contentContainerStyle={styles.content}
       >
         <View style={flow.row}>
