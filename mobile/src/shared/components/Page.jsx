@@ -71,7 +71,7 @@ export function ListPage({ title, subtitle, header, after, list, ...frame }) {
         initialNumToRender={8}
         contentContainerStyle={[styles.content, styles.list]}
         ListHeaderComponent={
-          <View style={flow.loose}>
+          <View style={styles.listHeader}>
             <Heading title={title} subtitle={subtitle} action={frame.action} pushed={frame.back} />
             {header}
           </View>
@@ -85,10 +85,11 @@ export function ListPage({ title, subtitle, header, after, list, ...frame }) {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
-  bar: { paddingHorizontal: space.md, paddingTop: space.sm, gap: 12 },
+  bar: { paddingHorizontal: space.md, paddingVertical: space.sm, gap: 12 },
   heading: { gap: space.xs },
   content: { flexGrow: 1, padding: space.lg, paddingTop: space.md, gap: space.md },
   list: { gap: 10 },
+  listHeader: { gap: space.md, marginBottom: 2 },
   footer: {
     padding: space.md,
     paddingHorizontal: space.lg,

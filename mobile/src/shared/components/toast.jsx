@@ -22,7 +22,7 @@ export function ToastHost() {
   }, [current]);
 
   return (
-    <View role="status" style={[styles.host, { bottom: insets.bottom + 84 }]}>
+    <View role="status" style={[styles.host, { top: insets.top + space.sm }]}>
       {current && (
         <View style={styles.toast}>
           <Txt kind="smallStrong" color={colors.onBright} centred>

@@ -111,7 +111,7 @@ export function ConversationScreen({ route: { params }, navigation }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colors.line },
+  bar: { borderBottomWidth: 1, borderColor: colors.line },
   buttons: { flexDirection: 'row', marginHorizontal: -space.sm },
   blank: { flexGrow: 1, padding: space.lg },
 });
