@@ -65,7 +65,7 @@ test('check 5: an imported workout is an identical copy that later edits do not 
   await press(a, 'Back');
   await press(a, /^Hill day/);
   await press(a, 'Edit');
-  await press(a, 'Edit Squat');
+  await press(a, /^Squat/);
   await press(a, 'Remove exercise');
   await press(a, 'Save workout');
   await expectRoutines(ana, [{ ...shared, exercises: exercises.slice(1) }]);
@@ -132,12 +132,12 @@ test('the editor names what is wrong, and loses nothing unasked', async () => {
   await page.keyboard.press('Escape');
   await press(page, 'Discard');
   await type(page, 'Name', 'Legs');
-  await press(page, 'Close');
+  await press(page, 'Back');
   await press(page, 'Keep editing');
 
   await push(person, [deletion(routine, new Date().toISOString())]);
   for (const offline of [true, false]) await page.context().setOffline(offline);
-  await see(page, 'This routine has been deleted');
+  await page.getByText('This routine has been deleted').waitFor({ state: 'attached' });
   await press(page, 'Save workout');
   await see(page, 'Mark done');
   await expectRoutines(person, [workout({ name: 'Legs' })]);

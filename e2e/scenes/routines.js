@@ -9,7 +9,7 @@ async function workouts(page, show) {
   await press(page, 'Mark done');
   await press(page, 'Edit');
   await show('workout-editor', page);
-  await press(page, 'Edit Wall sit');
+  await press(page, /^Wall sit/);
   await type(page, 'Sets', '25');
   await press(page, 'Update exercise');
   await show('exercise-editor', page);
@@ -34,7 +34,7 @@ async function diets(page, show) {
   await show('routine-template', page);
   await press(page, 'Use this template');
   await show('diet-editor', page);
-  await press(page, 'Edit Lunch');
+  await press(page, /^Lunch/);
   await page.getByRole('switch', { name: 'Remind me every day' }).click();
   await show('meal-editor', page);
   await press(page, 'Update meal');

@@ -12,6 +12,7 @@ export const laterScreens = {
   Conversation: () => require('@/features/chat/screens/ConversationScreen').ConversationScreen,
   Routines: () => require('@/features/routines/screens/RoutinesScreen').RoutinesScreen,
   Routine: () => require('@/features/routines/screens/RoutineScreen').RoutineScreen,
+  RoutineEditor: () => require('@/features/routines/screens/RoutineEditorScreen').RoutineEditorScreen,
   RoutineTemplate: () => require('@/features/routines/screens/RoutineTemplateScreen').RoutineTemplateScreen,
   ShareRoutine: () => require('@/features/routines/screens/ShareRoutineScreen').ShareRoutineScreen,
   OwnShares: () => require('@/features/routines/screens/OwnSharesScreen').OwnSharesScreen,

@@ -19,6 +19,7 @@ export const PUSHED = [
   'Games',
   'Insights',
   'Routine',
+  'RoutineEditor',
   'RoutineTemplate',
   'ShareRoutine',
   'OwnShares',

@@ -25,7 +25,7 @@ function PartRow({ kind, part, onEdit, onUp, onDown }) {
   );
   return (
     <View style={[surfaces.control, flow.row, styles.row]}>
-      <Tap label={`Edit ${title}`} onPress={onEdit} style={[flow.fill, flow.row, styles.text]}>
+      <Tap onPress={onEdit} style={[flow.fill, flow.row, styles.text]}>
         <PartText kind={kind} part={part} />
       </Tap>
       {arrow('ArrowUp', 'up', onUp)}

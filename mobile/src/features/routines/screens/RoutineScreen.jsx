@@ -1,13 +1,19 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { confirm, Page, Placeholder, TextAction } from '@/shared/components';
 import { colors, flow, space } from '@/shared/theme';
 import { deleteRecord, useRecord } from '@/storage';
 import { MarkDone } from '../components/MarkDone';
-import { RoutineEditorPanel } from '../components/RoutineEditorPanel';
 import { RoutineOutline } from '../components/RoutineOutline';
 
-function RoutinePage({ routine, navigation, onEdit }) {
+export function RoutineScreen({ navigation, route }) {
+  const routine = useRecord('routine', route.params.id);
+  if (!routine) {
+    return (
+      <Page back>
+        <Placeholder icon="Trash2" title="This routine has been deleted" detail="Go back to see your others." />
+      </Page>
+    );
+  }
   const { id, kind, name } = routine;
   async function remove() {
     const effect = kind === 'workout' ? 'Workouts that you marked done still count.' : 'Its reminders stop.';
@@ -24,7 +30,7 @@ function RoutinePage({ routine, navigation, onEdit }) {
       action={
         <View style={[flow.wrap, { columnGap: space.lg, flexShrink: 1 }]}>
           <TextAction label="Share" icon="Share2" onPress={() => navigation.navigate('ShareRoutine', { id })} />
-          <TextAction label="Edit" icon="Pencil" onPress={onEdit} />
+          <TextAction label="Edit" icon="Pencil" onPress={() => navigation.navigate('RoutineEditor', { routine })} />
         </View>
       }
       footer={kind === 'workout' && <MarkDone routine={routine} />}
@@ -32,29 +38,5 @@ function RoutinePage({ routine, navigation, onEdit }) {
       <RoutineOutline routine={routine} />
       <TextAction label={`Delete ${kind}`} color={colors.danger} onPress={remove} />
     </Page>
-  );
-}
-
-export function RoutineScreen({ navigation, route }) {
-  const routine = useRecord('routine', route.params.id);
-  // Held apart from the record, so that a deletion on another device cannot close the editor mid-edit.
-  const [editing, setEditing] = useState(null);
-  return (
-    <>
-      {routine ? (
-        <RoutinePage routine={routine} navigation={navigation} onEdit={() => setEditing(routine)} />
-      ) : (
-        <Page back>
-          <Placeholder icon="Trash2" title="This routine has been deleted" detail="Go back to see your others." />
-        </Page>
-      )}
-      {editing && (
-        <RoutineEditorPanel
-          routine={editing}
-          onSaved={(id) => navigation.setParams({ id })}
-          onClose={() => setEditing(null)}
-        />
-      )}
-    </>
   );
 }

@@ -1,30 +1,25 @@
 import { routineContent } from '@wellness/core/routines';
-import { useState } from 'react';
 import { ActionButton, Page } from '@/shared/components';
-import { RoutineEditorPanel } from '../components/RoutineEditorPanel';
 import { RoutineOutline } from '../components/RoutineOutline';
 import { routineAccent } from '../utils/describe';
 
 export function RoutineTemplateScreen({ navigation, route }) {
   const { template } = route.params;
-  const [editing, setEditing] = useState(false);
+  const routine = { ...routineContent(template), sourceTemplateId: template.id };
   return (
     <Page
       back
       title={template.name}
       subtitle={template.description}
       footer={
-        <ActionButton label="Use this template" color={routineAccent(template)} onPress={() => setEditing(true)} />
+        <ActionButton
+          label="Use this template"
+          color={routineAccent(template)}
+          onPress={() => navigation.navigate('RoutineEditor', { routine })}
+        />
       }
     >
       <RoutineOutline routine={template} />
-      {editing && (
-        <RoutineEditorPanel
-          routine={{ ...routineContent(template), sourceTemplateId: template.id }}
-          onSaved={() => navigation.goBack()}
-          onClose={() => setEditing(false)}
-        />
-      )}
     </Page>
   );
 }

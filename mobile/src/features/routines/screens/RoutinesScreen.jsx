@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import {
   AddRow,
   Busy,
@@ -12,7 +12,6 @@ import {
 } from '@/shared/components';
 import { useToday } from '@/shared/hooks/useClock';
 import { syncNow, useRecords, useRemote, useSynced } from '@/storage';
-import { RoutineEditorPanel } from '../components/RoutineEditorPanel';
 import { RoutineRow } from '../components/RoutineRow';
 import { WorkoutWeek } from '../components/WorkoutWeek';
 import { KINDS } from '../constants/kinds';
@@ -51,7 +50,6 @@ export function RoutinesScreen({ navigation }) {
   const today = useToday();
   const records = useRecords('routine');
   const doneToday = new Set(useWorkoutLogs(today).map((log) => log.routineId));
-  const [creating, setCreating] = useState(null);
   const mine = useMemo(
     () =>
       Object.values(records)
@@ -61,39 +59,36 @@ export function RoutinesScreen({ navigation }) {
   );
 
   return (
-    <>
-      <ListPage
-        title="Routines"
-        action={<TextAction label="Import" icon="Download" onPress={() => navigation.navigate('ImportRoutine')} />}
-        header={
-          <>
-            <Segments label="Kind of routine" options={KIND_OPTIONS} value={kind} onChange={showKind} />
-            {kind === 'workout' && mine.length > 0 && <WorkoutWeek today={today} />}
-            <Section label="Mine" right={String(mine.length)}>
-              {mine.length === 0 && <NoneYet kind={kind} />}
-            </Section>
-          </>
-        }
-        list={{
-          data: mine,
-          renderItem: ({ item }) => (
-            <RoutineRow
-              own
-              routine={item}
-              doneToday={doneToday.has(item.id)}
-              onPress={() => navigation.navigate('Routine', { id: item.id })}
-            />
-          ),
-        }}
-        after={
-          <>
-            <AddRow label={`New ${kind}`} onPress={() => setCreating({ kind })} />
-            <Templates kind={kind} onOpen={(template) => navigation.navigate('RoutineTemplate', { template })} />
-            <TextAction icon="Share2" label="Shared by you" onPress={() => navigation.navigate('OwnShares')} />
-          </>
-        }
-      />
-      {creating && <RoutineEditorPanel routine={creating} onClose={() => setCreating(null)} />}
-    </>
+    <ListPage
+      title="Routines"
+      action={<TextAction label="Import" icon="Download" onPress={() => navigation.navigate('ImportRoutine')} />}
+      header={
+        <>
+          <Segments label="Kind of routine" options={KIND_OPTIONS} value={kind} onChange={showKind} />
+          {kind === 'workout' && mine.length > 0 && <WorkoutWeek today={today} />}
+          <Section label="Mine" right={String(mine.length)}>
+            {mine.length === 0 && <NoneYet kind={kind} />}
+          </Section>
+        </>
+      }
+      list={{
+        data: mine,
+        renderItem: ({ item }) => (
+          <RoutineRow
+            own
+            routine={item}
+            doneToday={doneToday.has(item.id)}
+            onPress={() => navigation.navigate('Routine', { id: item.id })}
+          />
+        ),
+      }}
+      after={
+        <>
+          <AddRow label={`New ${kind}`} onPress={() => navigation.navigate('RoutineEditor', { routine: { kind } })} />
+          <Templates kind={kind} onOpen={(template) => navigation.navigate('RoutineTemplate', { template })} />
+          <TextAction icon="Share2" label="Shared by you" onPress={() => navigation.navigate('OwnShares')} />
+        </>
+      }
+    />
   );
 }
