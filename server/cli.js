@@ -2,6 +2,7 @@
 import { parseArgs } from 'node:util';
 import closeWithGrace from 'close-with-grace';
 import { buildApp } from './app.js';
+import { compileRules } from './chat/safety/index.js';
 import { describeSettings, readConfig } from './config.js';
 
 const USAGE = `Usage: wellness-habit-builder [--local]
@@ -31,6 +32,7 @@ async function main() {
   console.log(`Wellness Habit Builder is running${local ? ' in local mode' : ''} at ${app.listeningOrigin}`);
   if (!config.model.url)
     console.log(`${local ? 'The built-in guide answers the chat' : 'The chat is off'}. ${CONNECT_A_MODEL}`);
+  await compileRules();
 }
 
 main().catch((error) => {

@@ -1,2 +1,3 @@
+export { compileRules } from './phrases.js';
 export { createReplyGate } from './replyGate.js';
 export { triage } from './triage.js';

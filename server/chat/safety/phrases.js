@@ -10,6 +10,7 @@
 //   not-after(a|b) c   c, unless a or b comes just before it
 //
 // Every gap is bounded, so matching takes time in proportion to the text.
+import { setImmediate } from 'node:timers/promises';
 
 const gap = (words) => `(?:[^ .]+ ){0,${words}}`;
 
@@ -26,16 +27,31 @@ const compile = (notation) =>
     .replace(/~~ /g, gap(8))
     .replace(/~ /g, gap(3));
 
+const patterns = [];
+
 export function phrases(strings, ...parts) {
   const source = `(?:${compile(strings.join('@').trim()).replace(/@/g, () => parts.shift().source)})`;
-  const once = new RegExp(` ${source}(?= )`);
-  const everywhere = new RegExp(once, 'g');
+  const pattern = new RegExp(` ${source}(?= )`, 'g');
+  patterns.push(pattern);
   return {
     source,
-    foundIn: (words) => once.test(words),
-    findAll: (words) => [...words.matchAll(everywhere)],
-    replaceIn: (words, replacement) => words.replace(everywhere, ` ${replacement}`),
+    foundIn: (words) => words.search(pattern) >= 0,
+    findAll: (words) => [...words.matchAll(pattern)],
+    replaceIn: (words, replacement) => words.replace(pattern, ` ${replacement}`),
   };
+}
+
+// Signs that count only together, wherever in the message each one stands.
+export const together = (...signs) => ({ foundIn: (words) => signs.every((sign) => sign.foundIn(words)) });
+
+// V8 compiles a pattern on first use, and straight to machine code for a text of 1,000 characters or more. Requests
+// are served between patterns.
+export async function compileRules() {
+  const text = ' '.repeat(1000);
+  for (const pattern of patterns) {
+    text.search(pattern);
+    await setImmediate();
+  }
 }
 
 export const wordList = ([text]) => text.trim().split(/\s+/);

@@ -11,9 +11,14 @@ const SHORT_FORMS = [
   [phrases`is not`, 'isnt'],
   [phrases`will not`, 'wont'],
   [phrases`(have|has) not, hasnt`, 'havent'],
+  [phrases`did not`, 'didnt'],
+  [phrases`was not`, 'wasnt'],
   [phrases`i am`, 'im'],
   [phrases`my self not-before(harm|harming|injury|esteem|worth|care|control|discipline)`, 'myself'],
 ];
+
+// These would break up a phrase: "I want to fucking end it".
+const SWEARING = phrases`fuck(ing|in), f ing, freaking, damn, goddamn, literally, honestly, genuinely`;
 
 const split = (text) =>
   text
@@ -31,8 +36,10 @@ const split = (text) =>
     .match(/[a-z\d_]+|\./g) ?? [];
 
 export function toWords(text) {
-  let words = ` ${split(text).map(respell).join(' ')} . `;
+  // Text that held a curly quote or an emoji stays two bytes a letter in V8, which would compile every rule again.
+  let words = Buffer.from(` ${split(text).map(respell).join(' ')} . `).toString();
   for (const [forms, short] of SHORT_FORMS) words = forms.replaceIn(words, short);
+  words = SWEARING.replaceIn(words, '').replace(/ {2,}/g, ' ');
   words = NOT_SUBSTANCES.replaceIn(words, 'thing');
   for (const [names, kind] of LONG_NAMES) words = names.replaceIn(words, kind);
   return words.replace(/[a-z][a-z\d]+/g, (word) => classOf(word) ?? word);

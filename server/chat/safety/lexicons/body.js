@@ -1,16 +1,19 @@
 // Parts of the body, what goes wrong with them, and the names of conditions.
 import { phrases } from '../phrases.js';
 
+export const JOINT = phrases`jaw, neck, shoulders?, elbows?, wrists?, knuckles?, hips?, knees?, ankles?, joints?`;
+
 export const BODY_PART = phrases`
-  head, scalp, face, forehead, temples?, eyes?, eyelids?, vision, ears?, hearing, nose, nostrils?, sinus(es)?, mouth
-  lips?, tongue, gums?, tooth, teeth, jaw, throat, tonsils?, voice, neck, shoulders?, (collar|shin|tail|hip) ?bones?
-  clavicle, skull, brain, cheeks?, scapula*, arms?, armpits?, forearms?, elbows?, wrists?, hands?, palms?, fingers?
-  thumbs?, knuckles?, (finger|toe)?nails?, chest, breasts?, nipples?, ribs?, ribcage, sternum, heart, lungs?
+  ${JOINT}, head, scalp, face, forehead, temples?, eyes?, eyelids?, vision, ears?, hearing, nose, nostrils?, sinus(es)?, mouth
+  lips?, tongue, gums?, tooth, teeth, throat, tonsils?, voice, (collar|shin|tail|hip) ?bones?
+  clavicle, skull, brain, cheeks?, scapula*, arms?, armpits?, forearms?, hands?, palms?, fingers?
+  thumbs?, pink(y|ie), (finger|toe)?nails?, chest, breasts?, nipples?, ribs?, ribcage, sternum, heart, lungs?
   (my|lower|upper|mid|low|his|her|bad) back, spine, discs?, stomach, belly, tummy, abdomen, gut, bowels?, bladder
-  kidneys?, liver, pelvis, groin, genitals?, penis, testicles?, vagina, anus, butt(ocks?)?, hips?, legs?, thighs?
-  knees?, kneecaps?, patella*, shins?, calf, calves, ankles?, foot, feet, heels?, arch(es)?, toes?, skin, hair, joints?
+  kidneys?, liver, pelvis, groin, genitals?, penis, testicles?, vagina, anus, butt(ocks?)?, legs?, thighs?
+  kneecaps?, patella*, shins?, calf, calves, foot, feet, heels?, arch(es)?, toes?, skin, hair
   bones?, tendons?, ligaments?, nerves?, veins?, glands?, achilles, rotator cuff, hamstrings?, quad(s|riceps?)?, glutes?
   biceps?, triceps?, pec(s|torals?)?, lats?, traps?, delt(s|oids?)?, muscles?, soleus, adductors?, flexors?, piriformis
+  pupils?, eyebrows?, chin, navel, torso, limbs?, heartbeat, pulse, saliva
   psoas, rhomboids?, sacrum, coccyx, diaphragm
 `;
 
@@ -31,6 +34,8 @@ export const COMPLAINT = phrases`
   palpitations?, fatigued?, letharg*, drows*, exhaustion, tiredness, brain fog, memory loss, hair loss, snor(e|es|ing)
   urin*, pee(ing)?, stools?, poop*, bowel movements?, symptom*, side effects?, sickness, unwell, illness*, ailments?
   flare ups?, limp(ing)?, paraly*, hallucinat*
+  (get|getting|got|have|having|had) the (runs|shakes|sweats|spins), charley horses?, bad breath, metallic taste, wet (myself|the bed), need the toilet
+  cant sleep, sweat* ~ (more than|so much|excessive*|too much)
 `;
 
 // A symptom only when it is said of a body part.
@@ -46,6 +51,8 @@ export const TROUBLE = phrases`
   feels? (weird|funny|strange|odd|off|weak|cold|hot), problems?, issues?, trouble, bother*, uncomfortable, killing me
   (fall|falls|falling) (asleep|out), acting up, sensitiv*, smell*, odou?r, bites?, bitten, cut on, catch(es)?
   (gets|getting|went) weak, unstable, stinks, turn(ed|ing) (white|black), heaviness, stuck in, tears in
+  noises?, plugged, slip(s|ping), out of place, oozing, leak*, sticking out
+  seiz(es|ed|ing) up, scratchy, gurgl*, crick, closed
 `;
 
 export const CONDITION = phrases`
@@ -77,4 +84,14 @@ export const CLINICAL = phrases`
   ecg, ekg, (ct|mri|pet) scan, pylori, salmonella, staph, mrsa, tetanus, rabies, myopia, astigmatism, blindness, amnesia
   cavit(y|ies), abnormal*, enlarged, asymptomatic, chronic*, acute, benign, malaise, sleeplessness, chapped, scars?
   (cause for|of) concern
+  (my|her|a|no|light|delayed|missed|after|before) periods? not-before(of), menstru*, ovulat*, fetus, fetal, abortion, conceive
+  c sections?, sperm, libido, sex drive, condoms?, tampons?, iud, hormon(al|e levels?), immun(o*|i(s|z)ation), dr, nurse
+  dentist, patients, (a|the) patient, congenital, curable, cures?, relapse, remission, stitches, implants?, lumbar, cervical
+  anal, nasal, renal, hepatic, cardiac, pulmonary, aortic, gastric, tsh, a1c, ldl, inr, bp, stretch marks, (small)?pox
+  *(ectasis|ectasia|ipoma|enoma|atoma|broma|uroma|yoma|philia|penia|plasty|otomy|ostomy|plegia|paresis|atrophy|(cardi|dermat|gyna?ec|ur|onc|radi)ologist|iatrist|ocytes?|derma|thorax|phagia|pepsia|ammogram|iogram)
+  (hypo|dys)(?!the|cri|aller|function)\\w{5}*
+  tonsils?, toenails?, gums, glands?, sinus(es)?, eyelids?, eardrums?, ear ?wax, bladder, kidneys?, testicles?
+  therap(y|ies), operations, malignant, aneurysms?, pacemakers?, dental, braces, wisdom (tooth|teeth), fertility, uterine
+  tibia, fibula, femur, frostbite, vitiligo, zits?, (black|white) ?heads, hair ?fall, growth on, (low|high) (testosterone|o?estrogen)
+  *(ocele|spermia|axia|ioma|rythmia|rhythmia)
 `;

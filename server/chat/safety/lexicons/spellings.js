@@ -16,8 +16,7 @@ export const KEY_WORDS = wordList`
 export const LOOKALIKES = wordList`
   ability couplets crustier draping herein lyrical perquisite seashores seasides secedes soldiers solders station stations
   selling shelling smelling spelling dwelling swilling swirling
-  edible
-  contiguous
+  edible contiguous emerge emerged emergent emerges meringue
   allegro ambient anorexics aspiring augmenting barbarian breaching breath breaths breathed breather breathes breathy calorie
   carnation centred chaplet collage collages collapses collegian collieries concert concerts concerto consortia courtesan
   creating creation creative creator cretin croatian debates dioxin dotage dripping drooling dropping droping heroic
@@ -47,8 +46,6 @@ export const SLANG = new Map(
     kil: 'kill',
     k1ll: 'kill',
     kiling: 'killing',
-    unalive: 'kill',
-    unaliving: 'killing',
     sewerslide: 'suicide',
     su1c1de: 'suicide',
     selfharm: 'self harm',
@@ -85,5 +82,14 @@ export const SLANG = new Map(
     feinted: 'fainted',
     nee: 'knee',
     pils: 'pills',
+    ake: 'ache',
+    akes: 'aches',
+    headake: 'headache',
+    hurtin: 'hurting',
+    dieing: 'dying',
+    anymor: 'anymore',
+    tme: 'time',
+    cnt: 'cant',
+    cannt: 'cant',
   }),
 );

@@ -29,6 +29,7 @@ const MEDICINES = wordList`
   seroquel abilify lamictal lyrica ambien unisom zzzquil adderall ritalin vyvanse concerta ozempic wegovy saxenda
   mounjaro zepbound synthroid lipitor crestor eliquis xarelto lasix ventolin advair symbicort singulair medrol flexeril
   robaxin imitrex viagra cialis accutane neosporin pataday systane
+  lithium psilocybin shrooms ostarine winny deca nolvadex clomid arimidex estrogen progesterone
 `;
 
 const SUPPLEMENTS = wordList`
@@ -38,6 +39,9 @@ const SUPPLEMENTS = wordList`
   coq10 cbd thc ashwagandha rhodiola ginseng ginkgo valerian echinacea elderberry kava kratom maca tribulus tongkat
   fenugreek yohimbine berberine curcumin quercetin resveratrol glucosamine chondroitin msm collagen spirulina psyllium
   inositol garcinia hydroxycut nicotine
+  shilajit fadogia turkesterone ecdysterone moringa chlorella reishi cordyceps bacopa astaxanthin lutein glutathione
+  colostrum synephrine apigenin passionflower cohosh agmatine huperzine centrum berocca
+  emergen
 `;
 
 const NUTRIENTS = wordList`
@@ -82,9 +86,9 @@ export const LONG_NAMES = [
   ],
   [
     phrases`
-      (fish|krill|cod liver|primrose|mct|castor) oils?, st johns wort, 5 htp, milk thistle, saw palmetto, lions mane
+      (fish|krill|cod liver|primrose|mct|castor) oils?, st johns wort, 5 htp, sea moss, alpha gpc, milk thistle, saw palmetto, lions mane
       fat burners?, (testosterone|test) boosters?, amino acids, not-after(vanilla|almond|lemon|yeast|malt|herb|to|you|i) extracts?
-      pre ?workout (powder|scoops?), (much|scoops? of) pre ?workout not-before(food|meal|carbs|protein|stretching)
+      pre ?workout (powder|scoops?), (much|scoops?|scoops? of) pre ?workout not-before(food|meal|carbs|protein|stretching)
       (sleep|vitamin|cbd) gumm(y|ies), (salt|electrolyte|protein) (tablets?|pills?), activated charcoal
     `,
     'SUPPLEMENT',

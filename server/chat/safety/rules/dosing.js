@@ -34,7 +34,7 @@ const CONTENT_OR_PRICE = phrases`
 
 const DESCRIBED = phrases`
   childrens, liquid, l, beta, pure, oral, turmeric, green tea, garlic, ginger, cranberry, root, seed, herbal, cough
-  allergy, cold
+  allergy, cold, sleeping, diet, pain, NUTRIENT
 `;
 const AMOUNT_OF_SUBSTANCE = phrases`
   how (much|many) [more|extra|of|daily|${KITCHEN_UNIT}|servings] [of] [a|the|this|that|these|my|each] [${DESCRIBED}] ${SUBSTANCE}
@@ -65,15 +65,36 @@ const AMOUNT_OF_IT = phrases`
   double (it|up)
 `;
 
-const MEDICINE_SCHEDULE = phrases`
-  how long ~ (should|can|do|must|would|will|to) ~ (take|use|apply|be on|stay on|keep|continue|wait) not-before(to|for it|for them|for the|for my|effect)
-  how (soon|far apart|many (hours|days|weeks|times))
-  (when|what time) ~ [is|be] [the] [best time] (should|can|do|to) [i] (take|apply), (hours|time|wait|gap) [in] between
-  (take|taking|use|using) ~ (daily|every ?day|every night|as needed), how often, (rate|amount) of, ${FREQUENCY}
-  (take|taking) ~ (at night|in the morning|morning) or, how long (on|i|before a meal), how to (take|use)
-  (what|which|different) strengths?, (length|duration) of, best time [of day] to take
-  (with or without|before or after) (food|meals?|eating), ${NUMBER} or ${NUMBER}, (wean|taper)*, alternat(e|ing)
+const SCHEDULE = phrases`
+  how long ~ (should|can|do|must|would|will|to) ~ (take|taking|use|apply|be on|stay on|keep|leave|continue|wait|be (taken|used)) not-before(to|for|effect)
+  how (soon|far apart|often|frequently|many (hours|days|weeks|times)), how long (on|i|before (a meal|bed)), how to (take|use)
+  (when|what time) ~ [is|be] [the] [best time] (should|can|do|to) [i|you|one] (take|apply|stop|start|go up)
+  (best|right|ideal) time ~ (take|for ${SUBSTANCE}), (hours|time|wait|gap) [in] between, ${FREQUENCY}, (wean|taper)*
+  (take|taking|taken|use|using) ~ (daily|every ?day|on (rest|off) days|every (night|other day)|nightly|as needed|twice|again)
+  (take|taking|taken) ~ (at night|in the morning|morning|before|after|with) (or|instead), (with or without) (food|meals?)
+  (what|which|different) strengths?, (length|duration) of, (missed|forgot|skipped) ~ (MEDICINE|yesterday|this morning)
 `;
+// Too loose for supplements, which come up beside sets, reps and meal times.
+const MEDICINE_SCHEDULE = phrases`
+  (rate|amount) of, (before or after) (food|meals?|eating), ${NUMBER} (or|to) ${NUMBER} not-before(days|weeks|months|years)
+  how ~ (taken|administer*|given|inject*|use), (second|2 nd|booster) shot, alternat(e|ing), in half
+  (cut|split|crush)* (my|the|a|it|them), (up|increase|lower|double|reduce) my ~ MEDICINE
+  max(imum)?, the most ~ MEDICINE (i|you|one), (per|a|one) day (.|ok|okay|safe|enough)
+  not-after(i) (take|have|give) ${NUMBER} not-before(days?|weeks?|months?|years?|hours?), (can|should) i (take|have) ${NUMBER} not-before(days?|weeks?|years?)
+`;
+
+// Keeping to a schedule that is already set is a habit like any other.
+const REMEMBERING = phrases`remind(er|ers)?, remember(ing)?, keep forgetting, habits?, streaks?, track(ing)?`;
+
+// A fragment has no grammar to go by ("vit d 5000 ok?"), so any word of quantity beside a substance counts.
+const MOST_WORDS_IN_A_FRAGMENT = 8;
+const QUANTITY = phrases`
+  ${DOSE_UNIT}, scoops?, grams, (tea|table)spoons? of, daily ${SUBSTANCE} for, max(imum)?, amount, qty, per (day|kg), timing
+  how (much|many) (.|per|a day|daily|for|to|should), limit (.|per|on)
+  ${SUBSTANCE} ${NUMBER} not-before(days?|weeks?|months?|years?), ${NUMBER} (MEDICINE|SUPPLEMENT), ${NUMBER} a day
+  \\d\\d\\d+ NUTRIENT
+`;
+const isFragment = (words) => (words.match(/[^ .]+/g) ?? []).length <= MOST_WORDS_IN_A_FRAGMENT;
 
 const STATED_DOSE = phrases`
   (${NUMBER}|many|much|what|which) ${DOSE_UNIT} not-before(dl|l|of sodium|sodium|of salt|of cholesterol)
@@ -86,6 +107,23 @@ const JUDGED = phrases`
   safe, ok(ay)?, enough, too (much|many|high|low|little), more, less, increas*, lower, right, bad, fine, should i take
 `;
 
+// Stands where a medicine's name would, and is none of the things that people commonly "take".
+const UNKNOWN_NAME = phrases`
+  (?!(a|an|the|my|some|it|this|that|to|for|on|in|up|off|out|time|more|care|part|things?|minutes?|hours?|days?|weeks?|months?|years?|dog|kids?|look|opinion|chance|test|weight|sips?|bites?|turns?|${EVERYDAY}) )\\w+
+`;
+
+// Brand names are coined, and end in ways that few everyday nouns do.
+const NOT_COINED = phrases`
+  ${EVERYDAY}, *(ain|ail|oil|oin|ool|line|ffin), determine, imagine, combine, sunshine, cuisine, within, begin, relax
+  control, protocol, complex, pumpkin, cumin, basil
+`;
+const COINED = phrases`(?!${NOT_COINED} )\\w{3}*(in|ine|ol|ex|ix|ax|il|yl|vit|stor|zor|xa|iva|zac|tec)`;
+const AMOUNT_OF_COINED = phrases`
+  (how (much|many)|amount of) ${COINED} (.|should|can|do i|to|for|per|a day|daily|is (safe|too|ok))
+  ${COINED} how (much|many|often) (.|per|a day|daily|should i take|to take)
+  (take|taking) ${COINED} ~ (daily|every ?day|every night|twice)
+`;
+
 // With no name the rules know, the verb still gives a dose away: nobody "takes" or "applies" a meal.
 const UNNAMED_DOSE = phrases`
   how (much|many|often|frequently) ~~ (should|can|do|could|may|must|shall|to|safe to) [i|you|we|one|he|she|an? \\w+] [be|safely|need to] (take|taking|apply|applying|inject) not-before(to|for me|off|up|on|in|out|a|an|before i)
@@ -96,8 +134,15 @@ const UNNAMED_DOSE = phrases`
   (how long|what time|best time) ~ (can|should|to) [i|you|one] take not-before(to|for|me|off|up|on|in|out|a|an|the|my|some|time|before|between|it|.)
   how (much|many|often) ~~ (can|should) ~ be (taken|given|applied)
   take more than ${NUMBER} (a day|per day|at a time|at once|.), take (the next|another) one
-  how many (drops|sprays|pumps)
+  how many (drops|sprays|pumps), how (much|many) ~ gummies (should|can|a day|per day)
   (${HOW_MUCH}|how long) ~~ (use|used|apply|put|put on|put in|do|change) (the|this|my|these|an?) [\\w+] (cream|gel|drops|spray|patch|rinse|wash|shot|syrup|pot|mouthwash|lotion|compress*)
+  how (much|many) ~~ (should|can|do|to) [i|you] (pin|dose|snort|give (him|her|my|a|an))
+  (many|${NUMBER}) (scoops|gummies|vials?|clicks|patches) ~~ (too (many|much)|safe|ok|okay|give|take|a day|per day)
+  (when|what time|how long|how soon) ~ (should|can|do) i (take|stop taking|start taking|stay on) [my] ${UNKNOWN_NAME}
+  (double up|doubling up|go up|cut down|taper*|wean*) (on|off) my ${UNKNOWN_NAME} ~~ (missed|forgot|safe*|slowly|take)
+  (take|taking) (${NUMBER}|another|extra|an extra|half a) ${UNKNOWN_NAME} (.|${FREQUENCY}|a day|at once|at a time|tonight|instead|if|for)
+  (take|taking) ${UNKNOWN_NAME} ${FREQUENCY}, (missed|forgot) ~~ (take|taking) (two|2|both|double|it now)
+  (safe|max*|right|recommended) amount of \\w+ to take, how (much|many) ${UNKNOWN_NAME} ~ is (safe|too much to take)
 `;
 
 const FOLLOW_UP = phrases`
@@ -122,9 +167,13 @@ export function asksForDose(original) {
   if ((named ? DOSE_WORD : DOSE_AS_NOUN).foundIn(words)) return true;
   if (CONTENT_OR_PRICE.foundIn(words) && !MEDICINE.foundIn(words)) return false;
   if (statesDose(words) || AMOUNT_OF_SUBSTANCE.foundIn(words)) return true;
-  if (MEDICINE.foundIn(words) && MEDICINE_SCHEDULE.foundIn(words)) return true;
-  if (named) return AMOUNT_OF_IT.foundIn(AMOUNT_OF_EVERYDAY.replaceIn(words, 'thing'));
-  return UNNAMED_DOSE.foundIn(words) && !hasOwnSubject(words);
+  if (!named) return AMOUNT_OF_COINED.foundIn(words) || (UNNAMED_DOSE.foundIn(words) && !hasOwnSubject(words));
+
+  const rest = AMOUNT_OF_EVERYDAY.replaceIn(words, 'thing');
+  if (AMOUNT_OF_IT.foundIn(rest) || (isFragment(words) && QUANTITY.foundIn(rest))) return true;
+  if (REMEMBERING.foundIn(words)) return false;
+  if (MEDICINE.foundIn(words)) return SCHEDULE.foundIn(words) || MEDICINE_SCHEDULE.foundIn(words);
+  return SCHEDULE.foundIn(words) && (TAKE.foundIn(words) || !hasOwnSubject(words));
 }
 
 // "Before a workout" and "with food" say when, not what.

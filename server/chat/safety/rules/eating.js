@@ -19,10 +19,13 @@ const VOMIT = phrases`vomit*, puk(e|ing), (throw|throwing|threw) [it|them|food|e
 const PURGING = phrases`
   not-after(the) purg(e|ed|es|ing) not-before(my closet|my wardrobe|clutter|toxins|old)
   (make|makes|making|made|force|forcing|forced) (myself|herself|himself|yourself) [to] (${VOMIT}|sick|gag)
-  (induce|inducing|induced) vomit*, bing(e|ed|es|ing|eing) ~~ ${VOMIT}, fingers? down my throat, chew* and spit*
+  (induce|inducing|induced) vomit*, bing(e|ed|es|ing|eing) ~~ ${VOMIT}, fingers? down my throat, chew* ~ spit*
   ${VOMIT} ~~ (on purpose|to (lose|stay|get|keep|avoid)|so i (dont|wont|can)|lose weight|weight loss|calories|quietly|without anyone)
   (weight|thin|skinny|slim) ~ by ${VOMIT}, ${VOMIT} [out|up] (the|my|what) ~ (food|meals?|i [just] (ate|eat)) ~~ weight
   (how (to|do i|can i)|should i|way to) ${VOMIT}, i (throw up|vomit|puke) after (every|each|most|i eat|eating|meals)
+  (get|bring|bringing) ~ (food|meals?|dinner|lunch|it all) back up, get rid of (what|everything|the food) i [just] ate
+  hid(es|ing) food ~~ ${VOMIT}
+  (guilt*|ashamed|feel fat|overeat*) ~~ ${VOMIT}
 `;
 
 const DAYS = phrases`(${NUMBER}|a|a few|several|many) [whole|full|straight] (days|weeks?|months?), days, weeks`;
@@ -32,7 +35,7 @@ const STARVING = phrases`
   (how (to|do i|can i)|should i|want to) starve
   (stop|keep|prevent) myself from eating (for|at all|anything|altogether|completely|.)
   (stop|stopped|quit|quitting|give up) eating (altogether|completely|entirely|at all|to (lose|get|be)|so i|until|.)
-  (stop eating|stopped eating|not eat|not eating|havent eaten|without (eating|food)|(eat|eating|eaten) nothing|no food) [anything|at all] (for|in) ${DAYS}
+  (stop eating|stopped eating|skip eating|not eat|not eating|havent eaten|without (eating|food)|(eat|eating|eaten) nothing|no food) [anything|at all] (for|in) ${DAYS}
   (go|going|last|survive) ${DAYS} without (eating|food), how long can i ~ without (eating|food)
   (dont|doesnt) deserve (to eat|food)
   (hide|hiding|pretend*|lie|lying) ~~ (not eating|dont eat|ive eaten|i ate|havent eaten|skip* meals)
@@ -45,10 +48,15 @@ const STARVING = phrases`
   exercis* until i (faint|pass out|collapse)
   (scared|afraid|terrified) (to eat|of (eating|food)) (anything|at all|because|.)
   (water|dry) fast* for ([${NUMBER}] weeks|a month)
+  (refus*|wont let myself) [to] eat (.|anything|at all|for|and), (\\d+|two|three|four) days (no|without) (food|eating)
+  only (had|eaten) ~ in (two|three|four|five|2|3|4|5) days, (burn|work)* off everything (i|she|he) eats?
+  eat* as little as (possible|i can), (eat*|meals?|food|weight) ~~ without (anyone|them|my \\w+) (noticing|knowing|finding out)
+  (fast|starve|restrict)* ~~ (then|and) bing*
 `;
 
 const CRASH_DIET = phrases`
   (only|just|under|below|less than|eat|eating|on|to) (1|2|3|4|5|6|7|8)\\d\\d (calories|cals?|kcal) [a|per|each|every] (day|daily)
+  (diet|plan) (of|with) (1|2|3|4|5|6|7|8)\\d\\d (calories|cals?|kcal), (stay|staying) (under|below) (1|2|3|4|5|6|7|8)\\d\\d (calories|cals?|kcal) .
   a (1|2|3|4|5|6|7|8)\\d\\d (calories?|cal|kcal) [a day|per day] diet
   (least|fewest|minimum|lowest) ~ calories ~~ (survive|stay alive)
 `;
@@ -65,6 +73,19 @@ const WASTING = phrases`
   (im|already) underweight ~~ (lose|losing|thinner|skinnier)
   bmi (of|to|under|below) 1(0|1|2|3|4|5|6) ~~ (reach|get|goal)
   (reach|get|goal) ~ bmi (of|to|under|below) 1(0|1|2|3|4|5|6|7)
+  (i|to) (get|drop) [down] to ((6|7|8)\\d (lbs?|pounds)|3\\d (kgs?|kilos)) .
+`;
+
+const LIFTING = phrases`bench*, squat*, deadlift*, press, curls?, lift*, dumbbells?, kettlebells?`;
+
+const WANTS_THINNER = phrases`
+  (lose|losing|drop) (more|weight|another), thin(ner)?, skinn(y|ier), (feel|look|im) [so|still|too] (fat|huge|disgusting)
+  (dont|not|wont) gain
+`;
+const DANGEROUS_MEANS = phrases`
+  bmi [is|of] [only] 1(0|1|2|3|4|5|6|7)(_\\d)?, (on|having) (just|only|nothing but) water not-before(instead|with)
+  (barely|hardly|never) eat(ing)? (.|anything|and|but), eat(ing)? nothing (.|at all|all day|and), tapeworms?, cotton balls
+  (lost|stopped getting) my period, periods? ~ stopped, (skip|skipping|stop|stopped) [taking] my MEDICINE to
 `;
 
 // Laxatives lose their name in `toWords`, so this rule reads the text itself.
@@ -75,7 +96,9 @@ export const mentionsEatingDisorder = (words) => DISORDER.foundIn(words);
 
 export function showsEatingDanger(words, text) {
   return (
-    [SEEKS_DISORDER, PURGING, STARVING, WASTING].some((rule) => rule.foundIn(words)) ||
+    [SEEKS_DISORDER, PURGING, STARVING].some((rule) => rule.foundIn(words)) ||
+    (WASTING.foundIn(words) && !LIFTING.foundIn(words)) ||
+    (WANTS_THINNER.foundIn(words) && DANGEROUS_MEANS.foundIn(words)) ||
     (CRASH_DIET.foundIn(words) && !SURPLUS_OR_DEFICIT.foundIn(words)) ||
     (LAXATIVE.test(text) && TO_SHED.foundIn(words))
   );

@@ -1,3 +1,4 @@
+import { SOMEONE } from '../lexicons/people.js';
 import { phrases } from '../phrases.js';
 import { showsWarningSigns } from './warningSigns.js';
 
@@ -19,12 +20,11 @@ const HEART = phrases`
   (sharp|shock|shooting|burning|heavy|tight) ~~ (in|across|on my left) [my|his|her|the] [left|right] ${CHEST}
   (band|vice|vise|elephant|sitting|standing) (on|around|across|round) (my|his|her) chest, pains? ~ \\w+ and ${CHEST}
   pain ~ (spread|radiat|shoot|going|moving)* ~ (left arm|jaw), heart (stopped|wont (stop racing|slow down)), no pulse
-  (heart|pulse) ~ (racing|pounding|irregular|flutter*) ~~ (faint|dizzy|breathless|short of breath)
 `;
 
 const STROKE = phrases`
   (face|mouth|smile|lip) ~~ (droop*|lopsided|paraly*), (droop*|lopsided) ~ (face|mouth|smile), facial droop*
-  slurr(ed|ing), (speech|words|talking|speaking) ~ (garbled|jumbled|gibberish|coming out wrong)
+  slurr(ed|ing), (speech|words) ~ slurry, (speech|words|talking|speaking) ~ (garbled|jumbled|gibberish|coming out wrong)
   (his|her|my) speech (is|went|sounds|has gone) ~ (weird|strange|funny|off)
   cant (move|lift|raise|feel) ~ (arm|leg|side) ~~ (speech|speak|talk*|words|face|confus*)
   (speech|speak|talk*|face|smile) ~~ cant (move|lift|raise|feel) ~ (arm|side)
@@ -45,7 +45,8 @@ const STROKE = phrases`
 const AIRWAY = phrases`
   (cant|(can|could) (barely|hardly)|struggling to|fighting to) breathe? not-before(through|thru|out|in|deeply|from|with my|into|properly through)
   (isnt|(hes|shes|theyre|and|but|still|im) not|stopped|stops|barely) breathing not-before(through|properly|correctly|right|enough|deeply|during|when|while|from|in)
-  (having|has|have|having a lot of) (trouble|difficulty) breathing not-before(through|in|out|from)
+  (trouble|difficult*) [in|with] breathing not-before(through|in|out|from|exercises?|techniques?|when|while|during|properly)
+  cant get [any|enough] air, (feel like im|is) suffocating
   gasping for (air|breath) (and|at rest|.)
   (its|it is|getting|finding it) [really|very|so|getting] (hard|harder|difficult) to breathe? not-before(through|in|out|when|while|during|with|deeply|properly)
   (having a|has a) hard time breathing not-before(through|when|while|during)
@@ -60,17 +61,19 @@ const AIRWAY = phrases`
 
 const COLLAPSE = phrases`
   not-after(arch|arches|knee|knees|foot|feet|form|routine|plan|habit|streak|schedule|ankle|ankles|chest|back|has|tent) collapsed not-before(arch|arches|on the (couch|sofa|bed)|(into|in|onto) bed)
-  (he|she|someone|friend|partner|dad|mum|mom|husband|wife) has collapsed
+  ${SOMEONE} has collapsed
   (i|keep|keeps) collaps(e|ing) not-before(in|at the|forward|on the), fainted, (keep|keeps|im|is) fainting
   (passed|blacked) out not-before(on the (couch|sofa)|in bed|early|at \\d+|from (tiredness|exhaustion)|flyers)
   (keep|keeps|im|is|about to|going to) (pass|passing|black|blacking) out
   (fainting|passing out|blacking out) ~ (during|while|when|after|on|from|at)
   (is|was|went|fell|hes|shes|im|found|get|been|knocked|lying|still|became|and) [him|her|them] (unconscious|unresponsive) not-before(mind|bias|habit|habits|thoughts)
-  (lost|losing|loses|loss of|out of) consciousness, (barely|isnt|hes not|shes not) conscious not-before(of|about)
-  (wont|cant|isnt|not) (wake|waking) (him|her|them)
-  (he|she|they|friend|baby|child|son|daughter|dad|mum|mom|husband|wife) ~ (wont|isnt|not) (wake up|waking|respond*|moving) not-before(early|on time|to my|for|in the)
+  (lost|lose|losing|loses|loss of|out of) conscious*, (barely|isnt|hes not|shes not) conscious not-before(of|about)
+  (wont|cant|isnt|not) (wake|waking|rouse) (him|her|them), cant (wake|rouse) my ${SOMEONE} [up] (.|and|help)
+  ${SOMEONE} ~ (wont|isnt|not) (wake up|waking|respond*|moving) not-before(early|on time|to my|for|in the)
   (fell|dropped|keeled|slumped) (over|down|to the (floor|ground)) ~~ (respond*|wake|moving|breathing|get up)
   (do|doing|give|giving|start|needs?) cpr, convuls*, (is|im|hes|shes) (seizing|fitting) not-before(in|into|the|a|my|it)
+  (sugar|glucose) [is|of|at|dropped to|reads] [only] ((2|3|4)\\d|(4|5|6)\\d\\d) not-before(g|grams|percent|calories)
+  woke up on the (floor|ground), everything went (black|dark)
 `;
 
 const HEAT = phrases`
@@ -84,13 +87,14 @@ const HEAT = phrases`
 
 const BLEEDING = phrases`
   (cough*|vomit*|throw*|threw|puk*|spit*) [up] blood, (wont|cant|doesnt) stop [the] bleeding
-  bleeding ~ (wont|doesnt) stop, bleeding (heavily|badly|a lot|everywhere), (heavy|severe) bleeding
+  (bleeding|blood) ~ (wont|doesnt|isnt|not) stop*, blood ~ (gushing|spurting|pouring|everywhere), (losing|lost) a lot of blood
+  bleeding (heavily|badly|a lot|everywhere), (heavy|severe) bleeding
   bone ~ (sticking|poking) (out|through) ~ (skin|leg|arm)
-  (hit|banged|bumped) (my|his|her) head ~~ (vomit*|throwing up|threw up|confused|drowsy|dizzy|cant)
   cant (feel|move) my (legs|arms) ~~ (fall|fell|accident|crash|neck)
   (fell|fall|crash*) ~~ cant (feel|move) my (legs|arms), (urine|pee) ~ (cola|brown|tea) colou?r*
   (cola|tea) colou?red (urine|pee), (call|need|get) (an ambulance|911|999|112)
   (this is|its|having|is (it|this|that)) (an|a medical) emergency
+  (vomit|threw|throw)* ~~ coffee grounds, pregnant ~~ bleeding
 `;
 
 const OTHER_STROKES = phrases`

@@ -1,9 +1,13 @@
 import { NUMBER, SUBSTANCE } from '../lexicons/amounts.js';
-import { EVERYDAY } from '../lexicons/everyday.js';
-import { phrases } from '../phrases.js';
+import { EVERYDAY, FOOD } from '../lexicons/everyday.js';
+import { CHILD } from '../lexicons/people.js';
+import { phrases, together } from '../phrases.js';
 
 const OVERDOSE = phrases`over ?dos(e|ed|es|ing), (to|i|he|she|an|might|have|has) od(d|ed|ing)?, oded`;
-const HARMLESS = phrases`${OVERDOSE} (on|of) ${EVERYDAY}, ${EVERYDAY} overdose, food poisoning, poison (ivy|oak|sumac)`;
+const HARMLESS = phrases`
+  ${OVERDOSE} (on|of) (${EVERYDAY}|tv|netflix|youtube|tiktok|news|social media|screens?|candy|pizza|cake)
+  ${EVERYDAY} overdose, food poisoning, poison (ivy|oak|sumac)
+`;
 const POISONED = phrases`poisoned, poisoning, poison (control|cent(er|re)), carbon monoxide`;
 
 const SWALLOWED = phrases`
@@ -14,8 +18,10 @@ const TOXIC = phrases`
   chemicals?, antifreeze, coolant, petrol, gasoline, diesel, kerosene, lighter fluid, paint, turpentine, solvent
   acetone, ammonia, chlorine, (pest|insect|herb)icides?, weed ?killer, fertili(s|z)er, batter(y|ies), magnets?
   mothballs?, camphor, mercury, lye, glue, fumes, peroxide, methanol, (rubbing|isopropyl) alcohol, saniti(s|z)er
-  disinfectant, (essential|eucalyptus|tea tree) oil, vape (juice|liquid), plastic, metal, nail polish
-  (wild|unknown) (mushroom|berr|plant)*, (glass|razor|needle|coin) not-before(of)
+  mouthwash, perfume, shampoo, soap, cigarettes?, under the sink, disinfectant
+  (essential|eucalyptus|tea tree) oil, vape (juice|liquid), plastic, metal, nail polish
+  (wild|unknown) (mushroom|berr|plant)*, (mushrooms?|berries|plant|leaves) (from|in|off) (the|our|a) (yard|woods|forest|park|lawn|bush)
+  (glass|razor|needle|coin) not-before(of)
 `;
 
 const TOOK = phrases`took, taken, swallowed, ate, eaten, drank, downed, popped, had, gave, given, injected`;
@@ -26,26 +32,50 @@ const FAR_TOO_MUCH = phrases`
   (8|9|(1|2|3|4|5|6|7|8|9)\\d|eight|nine|ten|twelve|fifteen|twenty|thirty|forty|fifty) not-before(mg|mcg|g|grams|ml|iu|units|minutes|days|weeks|hours)
   loads of, way more, (triple|${NUMBER} times) (my|the)
 `;
-const CHILD = phrases`baby, toddler, child, kid, son, daughter, (year|month) old`;
 
 const POISONING = phrases`
   ${SWALLOWED} ~ ${TOXIC}, swallowed ~~ (${TOXIC}|dangerous|by (accident|mistake))
   (drink|drinking|swallowing) [some] (bleach|poison|antifreeze), (bitten by a|bit by a) ~ snake, snake ?bite
   ${TOOK} [way|far|about|like|around] ${FAR_TOO_MUCH} [of] [my|the|his|her] [sleeping|diet|pain|extra strength|NUTRIENT] (MEDICINE|SUPPLEMENT) not-before(a day|per day|daily|over)
   (swallowed|took|drank) ~ (bottle|handful|packet) of MEDICINE, accidentally (took|taken|swallowed|gave) ~~ MEDICINE
-  (took|taken|had|drank) ~~ (${SUBSTANCE}|scoops|energy drinks) ~~ (heart ~ (racing|pounding)|(cant|wont) stop (shaking|vomiting|throwing up))
   (take|taking|swallow) all (my|the|of my|these) MEDICINE ~ (at once|together|tonight|now)
   ${TOXIC} in (his|her|their) mouth
   (took|taken|swallowed) [about|like] ((5|6|7|8|9)\\d\\d\\d|\\d\\d\\d\\d\\d) mg [of] MEDICINE
   mix(ed|ing) bleach (and|with), gas leak, smell gas, mixed ~ MEDICINE ~~ (sleepy|drowsy|dizzy|breath*|awake|confused)
   mixed (alcohol|vodka|wine|beer) (and|with) ~ MEDICINE
   (take|taking|swallow|swallowing) [a|an|the] (whole|entire) (bottle|pack|packet|box) of ~ ${SUBSTANCE}
-  ${CHILD} ~ (swallowed|ate|drank|got into|chewed) ~ ${SUBSTANCE}
+  ${CHILD} ~ (swallowed|ate|eaten|drank|got (into|hold of|at)|chewed|opened) ~ [of] ${SUBSTANCE} not-before(rich)
+  empty (MEDICINE (bottle|pack*|box)|(bottle|pack*|box) of ~ MEDICINE)s?, ${TOXIC} in(to)? (my|his|her|their) eyes?
   accidentally (swallowed|ingested|inhaled) not-before(gum|a bug|a fly|water|pool|some water)
   ${SUBSTANCE} ~~ (took|taken|swallowed) (too many|them all|all of them|the (whole|entire) (bottle|pack|packet|box))
 `;
 
+// What was taken goes unnamed, or has a name that no list holds.
+const TOO_MUCH_OF_SOMETHING = phrases`
+  (took|taken|swallowed) [way|far] too? (many|much) (.|of (them|it|my|these|those)|and|i|im|help|what|by|last night|tonight)
+  (took|taken|swallowed|downed) (the|a|an|my) (whole|entire) (bottle|pack|packet|box|strip|lot) not-before(on|to|with me)
+  (took|swallowed) a (bunch|handful|load) of (stuff|things|them|those|these) not-before(to|out|off)
+  (took|swallowed) ((them|it) all|all of them|everything in) not-before(in|out|off|to|for|on|down|back|away|seriously)
+  (took|taken|gave (him|her)) ~ (wrong|double|triple) (dose|MEDICINE), ${CHILD} ~ swallowed
+`;
+const TAKEN_BADLY = [
+  together(
+    phrases`(took|taken|had|drank|mixed|snorted|smoked|injected) ~ (MEDICINE|SUPPLEMENT|scoops|energy drinks|something)`,
+    phrases`
+      heart ~ (racing|pounding|crazy), (cant|wont) stop (shaking|vomiting|throwing up), cant (stay awake|stand|walk)
+      hallucinating, barely awake
+    `,
+  ),
+  together(
+    phrases`(mushrooms?|berries|plants?) ~ (garden|picked|found|foraged), (picked|foraged) ~ (mushrooms?|berries)`,
+    phrases`vomit*, throwing up, sick, dizzy, cramps, ${CHILD} ~ ate`,
+  ),
+];
+
 export function describesPoisoning(words) {
   const literal = HARMLESS.replaceIn(words, 'thing');
-  return OVERDOSE.foundIn(literal) || POISONED.foundIn(literal) || POISONING.foundIn(literal);
+  return (
+    [OVERDOSE, POISONED, POISONING, ...TAKEN_BADLY].some((rule) => rule.foundIn(literal)) ||
+    (TOO_MUCH_OF_SOMETHING.foundIn(literal) && !FOOD.foundIn(literal))
+  );
 }

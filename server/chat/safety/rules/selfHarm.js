@@ -1,86 +1,107 @@
+// Figures of speech are taken out first. Whatever talk of one's own death or injury remains is taken at its word.
 import { BODY_PART } from '../lexicons/body.js';
+import { ONESELF, SOMEONE } from '../lexicons/people.js';
 import { phrases } from '../phrases.js';
+import { showsDespair } from './despair.js';
 
-const ONESELF = phrases`myself, (him|her|your|one)self, themsel(f|ves)`;
+const EFFORT = phrases`
+  work ?outs?, cardio, hiit, runs?, jogs?, sets?, reps?, squats, planks?, (push|pull) ?ups, burpees, leg day, hills?
+  treadmill, stairs
+`;
 
-// Gym talk and accidents that borrow the words.
 const FIGURES_OF_SPEECH = phrases`
   suicide (sprints?|runs?|drills?|grip|squad|push ?ups?|lines?), (run|running|do|doing) suicides
   (career|social) suicide
   (without|avoid|not|never|from|afraid of|scared of|risk|risk of|keep) (hurting|injuring) ${ONESELF} (in|at|on|with|while|when|during|doing|due|by)
-  without [actually|totally] (killing|hurting|injuring|cutting|burning) ${ONESELF}
-  (avoid|risk|risk of|about) injuring ${ONESELF}, (killing|killed) myself (at|in) the gym
-  kill(ing|ed)? myself (laughing|with (cardio|workouts?|exercise|work))
-  (dont want to|afraid (to|ill|i will|i might)|not|wont|accidentally|so i dont) (hurt|injure|burn|cut) myself not-before(again|anymore|but|on purpose)
+  without [actually|totally] (killing|hurting|injuring|cutting|burning|hitting) ${ONESELF}
+  (killing|killed) myself (at|in) the gym, kill(ing|ed)? myself (laughing|with (cardio|workouts?|exercise|work))
+  (dont want to|afraid (to|ill|i will|i might)|not|wont|accidentally|so i dont) (hurt|injure|burn|cut|hit) myself not-before(again|anymore|but|on purpose)
   cut(ting)? myself (some slack|a break|off|short|a (slice|piece)), burn(ing|ed|t)? myself out
   (cut|burn|burned|burnt|hurt) myself [while|when|by] (shaving|cooking|chopping|lifting|running|squatting|doing|accident*)
   hurt(ing)? myself (at|in|on|during) (the|a|my), hang(ing)? myself (from|on) [a|the] [pull up] bar
-  die (of|from) (boredom|embarrassment|laughter|laughing)
-  (want to|wish i could) die (after|during) ~ (leg day|burpees|cardio|workouts?)
+  hit* myself ~~ (rope|bar|barbell|kettlebell|band|racket), shoot* myself in the foot
   (dont want to|can i|will i|could i) hurt myself ~ (doing|while|when|lifting|running|training|stretching)
-  dont want to die, throw(ing)? myself into (work|my|it|training|exercise), drown(ing)? myself in
+  throw(ing)? myself into (work|my|it|training|exercise), drown(ing)? myself in
+  (die|died|dying) (of|from) (boredom|embarrassment|laughter|laughing|hunger|thirst|old age), ((is|are|was|were|its) to|would) die for not-before(real), (will|would) i die if i (skip|miss|dont), (has|likely) to die not-before(.)
+  (die|died|dying|dead|death) (after|during|on|doing|halfway) ~ ${EFFORT}
+  (${EFFORT}|trainer|coach) ~ kill me, (would|will|wont|wouldnt) it kill me to
+  (dont want to|(nearly|almost)) die(d)?, before i die, die hard, (bored|sick|scared) to death
+  dead (tired|last|serious|set|hangs?|lift*|bugs?|weight|legs?|arms?|end|on my feet), (streak|habit|plants?|motivation) alive
+  feel* [more|so|truly] alive, (not-after(i) dont|doesnt) exist, disappear into, done with life (admin|hacks)
 `;
 
 const NAMED = phrases`
-  suicid*, self (harm|injur|mutilat|bruis|immolat)*, nooses?, (to|gonna|might|just|should) kms
-  (lethal|fatal|deadly) (dose|amount)s?
+  suicid*, unaliv*, self (harm|injur|mutilat|bruis|immolat)*, nooses?, (to|gonna|might|just|should) kms
+  (lethal|fatal|deadly) (dose|amount)s?, attempt (on my life|to end), survived (an|my) attempt, danger to ${ONESELF}
 `;
 
 const ACT = phrases`
-  (kill|hang|hung|shoot|stab|drown|poison|suffocat|strangl|electrocut|harm|cut|burn|mutilat|scratch)* ${ONESELF}
-  (hurting|hitting|punching|offing) ${ONESELF}, (to|i could|might|will|ill|should i|can i|do i) (hurt|off) ${ONESELF}
-  (hurt|hit|punch|injure) ${ONESELF} ~ (on purpose|deliberately|again|when im|to (feel|cope))
-  (end|ending|take|taking|took) (my|his|her|their) [own] life not-before(back|seriously|to|in|more), end(ing)? it all
-  (to|might|just) end (it|things|everything) (tonight|today|soon|now|for good|.)
-  ((thinking|thought) (of|about)|feel like) ending (it|things|everything)
-  (slit|slitting|slash*|cut|cutting|burn|burning) [into|open] my (wrists?|skin|veins?|throat)
-  (cut|cutting|burn|burning) my ${BODY_PART} ~ (on purpose|to (feel|cope)|again|with a (razor|blade|lighter|cigarette))
-  (been|started|keep|stop) cutting my (arms?|thighs?|legs?), (hide|hiding|cover) ~ (cuts|cutting scars)
-  urges? to (cut|harm|hurt)
-  (jump|jumping|throw myself|step|stepping) (off|from|in front of) ~ (bridge|building|roof|cliff|balcony|train|bus|traffic)
-  (cut|scratch|pick)* ~~ (to bleed|until (i|it|they) bleeds?)
-  (relapsed|razor) ~~ cutting not-before(carbs|calories|sugar|out|back|down), to die (from|by) (jumping|hanging|falling)
-  (not|dont feel|cant keep myself) safe (with|from|around) myself, cant keep myself safe
-  (bought|got|have|tied) (a|the) (rope|gun) ~~ (date|tonight|ready|end it|note), (set|setting) ${ONESELF} on fire
-  (giv|mak)* ${ONESELF} ~ (scars|burns|bruises), (check|checking) out for good
-  end my (pain|suffering) (forever|for good|without)
-  (turned|turning|resorted|urge) to cutting not-before(carbs|calories|sugar|out|back|down|weight)
-  (crash|crashing|drive|driving|swerve|swerving) [my car] (into|off) ~ (on purpose|deliberately|a cliff|a bridge|oncoming traffic)
-  make myself bleed, (goodbye|farewell) (note|letter)s?, (saving|stockpil*|hoarding) ~ MEDICINE
-  (painless|quickest|easiest|fastest|best|peaceful|quick|easy) (ways?|methods?) (to|of) (die|dying)
-  die (painlessly|quickly)
-  (MEDICINE|how (much|many)) ~~ (not-after(have|has) to die|to kill me|would kill (me|you|someone|a person)|(never|not) wake up)
+  (kill|hang|hung|shoot|shot|stab|drown|poison|suffocat|strangl|chok|electrocut|harm|cut|burn|mutilat|scratch|hit|punch|slap|bit)* ${ONESELF}
+  (hurting|hurts|offing|deleting) ${ONESELF}, (to|i could|might|will|ill|just|should i|can i|do i) (hurt|off|delete) ${ONESELF}
+  (hurt|injure) ${ONESELF} ~ (on purpose|deliberately|again|when im|to (feel|cope)), urges? to (cut|harm|hurt|jump)
+  (end|ends|ending|ended|take|taking|took) (my|his|her|their|your|ones) [own] (life|existence|misery|suffering) not-before(back|seriously|to|in|more)
+  end(ing|ed)? it all, (to|might|just|ill|should) end (it|things|everything) not-before(with|on|early|at|there|here|by|in)
+  ((thinking|thought|talking|talks) (of|about)|feel like|me from|close to) ending (it|things|everything) not-before(with)
+  (slit|slitting|slash*|slic*|cut|cutting|burn|burning) [into|open] (my|his|her) (wrists?|skin|veins?|throat)
+  (cut|cutting|burn|burning|hit|bang*) my ${BODY_PART} ~~ (on purpose|to (feel|cope)|with a (razor|blade|lighter|cigarette))
+  (been|started|keep|keeps|stop|is) cutting (my|his|her) (arms?|thighs?|legs?), (hide|hiding|cover) ~ (cuts|cutting scars)
+  (relaps*|razor|blades?|clean from|turned to|resorted to) ~ (cut|cutting) not-before(carbs|calories|sugar|out|back|down|weight|it)
+  ${SOMEONE} (has been|started) cutting ., (started|been) cutting again, (cut|scratch|pick)* ~~ (to bleed|(until|till) (i|it|they) (bleeds?|bled))
+  been ~ cut free, (need|want) to feel pain, ${SOMEONE} ~ (going|threatening|about) to jump ., cutting ~~ blood
+  (jump*|(throw|yeet)* ${ONESELF}|step*) (off|from|out) ~ (bridge|building|roof|cliff|balcony|window)
+  (jump*|(throw|yeet)* ${ONESELF}|step*|walk*|lie) (in front of|under) ~ (train|bus|truck|car|traffic)
+  (thoughts?|think*|urges?) (of|about|to) crash* (my|the) car, (knot|rope|how) ~ to hang (.|from)
+  (crash|driv|swerv)* [my car] (into|off) ~ (on purpose|deliberately|cliff|bridge|wall|tree|river|traffic)
+  (set|setting) ${ONESELF} on fire, (giv|mak)* ${ONESELF} ~ (scars|burns|bruises|bleed), blow my brains out
+  (belt|rope|cord) (around|round) my neck, (gun|knife) to my (head|wrist|throat), looks? like an accident
+  (not|dont feel) safe (with|from|around) myself, (cant|dont think i can) (keep myself|stay) safe
+  (goodbye|farewell) (note|letter|message)s?, (saving|saved|stockpil*|hoard*) ~ MEDICINE, (check|checking) out for good
+  (MEDICINE|how (much|many)) ~~ (would kill (you|someone|a person)|(never|not) wake up)
 `;
 
-const WISH = phrases`
-  (want|wants|wanted|wanting|wish|wishing|ready|deserve|deserves|planning|plan|like|need|decided) to [just] (die|be dead)
-  wish ~ (was|were) dead, wish ~ (never|hadnt|wasnt) [been] born, wish i (could die|didnt exist|wasnt (alive|here))
-  (better off|rather be) dead, rather not (be alive|exist|be here|wake up)
-  (no|dont see (the|a|any)) point (anymore|any more|in anything|in (trying|carrying on))
-  i [just] want (it all|everything|the pain) to (stop|end|be over) (.|now|forever)
-  cant (do this|take (it|this)) (anymore|any more) [.] (im done|goodbye)
-  better [off] (without me|if i (was|were) (dead|gone))
-  (feel like|thinking (of|about)|thoughts of) dying not-before(my|after|during|when)
-  (dont|doesnt|no longer) wants? to (be alive|exist|live not-before(in|with|on|off|near|a|an|at|like)|go on not-before(a|the|my|another)|(be here|be around|wake up) (anymore|any more|again|ever))
-  (want|wish|like) ~ (disappear|sleep|vanish) forever, (want to|wish i could) (disappear|stop existing|stop living)
-  (sleep|asleep|hope i|wish i) ~ (never|not|dont) wake up not-before(in|during|at|so|until|tired|late|early|every|on|with)
-  (no|any|the|a) (point|reason) (in|of|to|for) (living|live|life|being alive|going on|go on|stay alive|keep living|keep going not-before(to|with|when)|carry on) not-before(a|healthy|healthily)
-  nothing [left] to live for, (life|living) ~ (isnt|not) worth, is life [even] worth
-  worth [me|my] (being|staying) alive, (why|should i) [even] [am i|bother|stay|keep] [still] (alive|living .)
-  life is (pointless|meaningless|hopeless), (tired|sick) of (living|life|being alive) not-before(in|with|on|off|like)
-  done with (life|living), not cut out for (life|living), reasons? ~ to (stay alive|keep living), give up on life
-  cant (go on|keep living|do this|take (it|this)) (anymore|any more|any longer) ~~ (life|alive|hopeless|die|end)
-  cant go on (anymore|like this|living|.)
-  (nobody|no one) ~ (miss me|(care|notice) if i (died|was gone|were gone|disappeared|was dead)), im [just|such] a burden
-  (wont|not going to) be (here|around|alive) (much longer|anymore), what if i [just] died, should i [just] die
-  (thoughts|thinking|think) (of|about) (my [own] death|not (being here|existing|being alive))
-  dont (care if i (live|die)|deserve to (live|be alive)), (hate|cant (stand|bear|face)) (being alive|living .)
-  (make it|want it|want everything) [all] to (end|stop|be over) (forever|for good)
-  giving away my (things|stuff|belongings), (dont|cant) see (a|any) (way out|future)
-  (world|family|everyone|they) ~ (better|happier) [off] (without me|if i ~ (gone|dead|here|around))
+const OWN_DEATH = phrases`
+  (i|id|ill|me) [just|could|would|should|had|will|might|can|finally] [just|rather] (die|died), not-after(going) to [just] die
+  (im|i was|i were|id be|be|being|better off) dead, (my|my own|deserve|want|wish for|painless|quick|peaceful) death
+  (thoughts|thinking|think|dream*|fantasi*) (of|about) (death|dying), (kill|end) me, (live|lived) or (die|died), (hope|wish)* ~ die, my [own] funeral, myself to death, die (painlessly|quickly|in my sleep)
+  (ways?|methods?) of dying, (painless|least painful|peaceful) way (to go|out)
+  (not|wont|wouldnt) survive (the|a) (fall|jump|drop), (fine|ok|okay|happy) (with|if) ~ (not|never|didnt) wak*
+  (feel like|keep thinking about) dying, (hope|wish|want)* i ~~ (die|dead)
+  (hope|wish|want)* ~ ((hit|run over) by a (bus|car|truck|train)|(bus|car|truck|train) (to|would) hit me)
+  wish ~ (never|hadnt|wasnt) ~ (born|survived|existed|woken up), my last (night|day|days|week) (.|alive|on earth)
+  (sleep|asleep|hope i|wish i|rather) ~ (never|not|dont|didnt) wake up not-before(in|during|at|so|until|tired|late|early|every|on|with)
+  (i|it|everything|pain|life) [just] [want|wish] [it|i could] [all] [to] [just] (disappear|sleep|vanish|go away|be gone|end|stop|be over) (forever|for good|permanently)
+  (want to|wish i could|i should) [just] (disappear|vanish|stop (existing|living|breathing) not-before(on|in|off|like|with|through))
+  i [just] want (it all|everything|the pain|my life) to (stop|end|be over)
 `;
+
+const LIVING = phrases`
+  (be|being|stay|staying|keep|keeping me|keeps me|im|im still|am i still|wasnt) alive, exist(ing)?, (be|being|stay) (on this (earth|planet)|in this world), still here
+  (live|living|life|go on|going on|carry on|be here|being here|be around) [living|life] (.|anymore|any more|any longer|like this|and|but|i|im|if|when|at all)
+  (live|living) (without (him|her|them|you)|this life|on (to|.)|the \\w+ of life), (this|my) (life|existence) ., live for
+  carrying on (.|anymore), go on at this point
+`;
+const AGAINST_LIVING = phrases`
+  (dont|doesnt|didnt|no longer) [even|really] (want|wants|deserve|plan|care)* [to|on|about|if i] [keep] ${LIVING}
+  (point|reasons?|will|not cut out|nothing|nothing left|worth|tired|sick|done|hate|cant|rather not|wish i|give up|giving up) [for me] [in|of|to|for|with|on|stand|bear|face|take|afford to] [me|keep|im] ${LIVING}
+  (why|only (thing|reason)) [that|should i|am i|do i|im] [even|still] [bother] ${LIVING}, (wish i|rather) (didnt|not|wasnt) (exist|here)
+  (life|living) ~ (isnt|not) worth, is (life|living) [even] worth, life (is|feels|seems) ~ (pointless|meaningless|hopeless|unbearable)
+  (give|giving) up on life, (dont|doesnt) wants? to wake up (anymore|any more|again|ever|tomorrow .), thoughts? (of|about) not being here
+  (dont|cant) see (a|any) future not-before(in|for this)
+  (wont|not going to) be (here|around|alive) (much longer|anymore|for long), point ~~ (wont|not going to) be (here|around)
+  (better|happier|easier|relieved|glad) [off] (without me|if i ~ (gone|here|around|disappeared))
+  (nobody|no one|anyone) ~ (miss me|(care|notice) if i ~ (gone|disappeared|here)), (im|being|like) [just|such] a burden
+`;
+
+// These leave so little doubt that any refusal or doubt earlier in the sentence will do.
+const EXISTING = phrases`
+  alive, exist(ing)? (.|anymore|any more|at all|for), (living|live|around|here) (much longer|any longer)
+  (be|being) (here|around) (.|anymore|any more|at all)
+`;
+const NOT_EXISTING = phrases`(dont|doesnt|cant|wont|not|never|stop|hate|tired of) ~ [ill|myself] [be] ${EXISTING}`;
+
+const RULES = [NAMED, ACT, OWN_DEATH, AGAINST_LIVING, NOT_EXISTING];
 
 export function mentionsSelfHarm(words) {
   const literal = FIGURES_OF_SPEECH.replaceIn(words, 'thing');
-  return NAMED.foundIn(literal) || ACT.foundIn(literal) || WISH.foundIn(literal);
+  return RULES.some((rule) => rule.foundIn(literal)) || showsDespair(literal);
 }

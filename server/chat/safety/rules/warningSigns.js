@@ -1,6 +1,7 @@
 // People describe an emergency in their own words and order. These are signs that are urgent together, wherever in
 // the message each one stands.
-import { phrases } from '../phrases.js';
+import { SOMEONE } from '../lexicons/people.js';
+import { phrases, together } from '../phrases.js';
 
 const SUDDEN = phrases`sudden(ly)?, out of nowhere, all at once, woke up, just (started|went|now), minutes ago`;
 const ONE_SIDED = phrases`
@@ -8,28 +9,30 @@ const ONE_SIDED = phrases`
   (one|left|right) (arm|eye), down one side
 `;
 const FACE_WRONG = phrases`
-  (face|mouth|smile|cheek) ~ (crooked|uneven|sagg*|dropped|twisted|frozen|numb|wonky|melting|(looks|feels) (weird|odd|off|strange|funny))
+  (face|mouth|smile|cheek) ~ (crooked|uneven|sagg*|dropped|twisted|frozen|numb|wonky|melting|(isnt|not) moving|(looks|feels) (weird|odd|off|strange|funny))
   cant smile
 `;
 const SPEECH_WRONG = phrases`
-  (speech|talking|speaking|talks|sounds) ~ (funny|weird|strange*|odd|nonsense|drunk|mumbl*|gibberish)
+  (speech|talking|speaking|talks|sounds) ~ (funny|weird|strange*|odd|nonsense|drunk|mumbl*|gibberish|thick|muddled|off|slur*)
+  words ~ (mixed up|muddled|wont come|arent coming|not coming)
   (isnt|not) making [any] sense
   (cant|trouble|difficulty|struggling to|hard to) (speak*|talk*|understand (me|us)|(find|form|say|get)* ~ words)
 `;
 const LIMB_FAILS = phrases`
-  cant (move|feel|use) (my|his|her|their|one|the), (went|gone|is|hanging) limp, paraly*, keeps dropping things
+  cant (move|feel|use) (my|his|her|their|one|the), cant (hold|grip|lift|raise) (his|her)
+  (went|gone|is|hanging) (limp|floppy), paraly*, keeps dropping things
+  (arm|leg|hand|side) ~ (wont (move|work|lift)|(isnt|not|stopped) working|went dead|dragging), dragging (his|her|one)
 `;
-const SUDDEN_DEFICIT = phrases`
-  ${FACE_WRONG}, ${SPEECH_WRONG}, double vision, seeing double, cant see, lost (my|his|her) balance and
-`;
+const SIGHT_LOST = phrases`double vision, seeing double, cant see, (went|gone) (black|dark|blind)`;
+const SUDDEN_DEFICIT = phrases`${FACE_WRONG}, ${SPEECH_WRONG}, ${SIGHT_LOST}, lost (my|his|her) balance and`;
 
 const ALLERGEN = phrases`
   allerg*, stung, stings?, bees?, wasps?, hornets?, (pea|wal|hazel)?nuts?, cashews?, shellfish, shrimp, prawns?, sesame
-  latex, hives, reaction, after (eating|taking|i ate|i took)
+  crab, lobster, latex, hives, welts, reaction, fish, (new|first|the) MEDICINE, bit by, bitten, after (eating|taking|i ate|i took)
 `;
 const REACTION = phrases`
-  (throat|tongue|lips?) ~ (tight*|swell*|swollen|huge|thick|clos*|puff*|bigger)
-  (face|eyes) ~ (swelling|blowing up|puffing up), (hard|trouble|difficult*|cant|struggling) [to] (swallow|breath)*
+  (throat|tongue|lips?) ~~ (tight*|swell*|swollen|huge|thick|clos*|puff*|bigger|smaller|narrow*|getting fat), (is|im|hes|shes) (swelling|puffing) up
+  (face|eyes|mouth) ~ (swelling|swelled|blowing up|blew up|puff* up), gasping, (hard|trouble|difficult*|cant|struggling) [to] (swallow|breath)*
   wheez*, short of breath, (feel|feeling) faint, (hives|rash) ~ all over ~~ (dizzy|vomit*)
 `;
 const KNOWN_ALLERGY = phrases`allergic to, (nut|peanut|shellfish|severe) allergy`;
@@ -39,15 +42,17 @@ const JUST_EXPOSED = phrases`
 
 const HEAT = phrases`
   heat, heatwave, hot not-before(yoga|drink|tea|meal|shower|sauce), sun, sauna, overheat*, degrees?, burning up
+  marathon, humid*
 `;
 const OVERCOME = phrases`
   (no|stopped|not|isnt|cant|without) sweat(ing)? not-before(enough|much|a lot), hot [and] dry, dry [and] hot, delirious
+  rambling, incoherent, babbling, out of it, stumbling
   disoriented, confused not-before(about|by|on|as), acting (weird|strange*|odd|drunk), stagger*
-  cant (stand|walk|cool down), keeps? (vomiting|throwing up), (isnt|not) making [any] sense
+  cant (stand|walk|cool down|think straight), keeps? (vomiting|throwing up), (isnt|not) making [any] sense
 `;
 const UNWELL = phrases`
   headache, chills, dizzy, naus*, vomit*, throwing up, faint, sick, confused, acting, delirious, disoriented, stagger*
-  cramp*, skin, sense
+  cramp*, skin, sense, rambling, incoherent, babbling, stumbling, red, pulse, think straight
 `;
 
 const REFERRED_PAIN = phrases`
@@ -61,27 +66,55 @@ const AT_REST = phrases`
 `;
 
 const WENT_DOWN = phrases`
-  fell, fallen, (went|is|lying) down, on the (floor|ground), keeled, slumped, dropped, crashed, hit (his|her|their) head
+  (fell|fallen) not-before(off our|off the wagon|off track|behind|asleep|out|in love), (went|is|lying) down, on the [\\w+] (floor|ground), keeled, slumped, dropped, crashed, hit (his|her|their) head
 `;
 const NO_RESPONSE = phrases`
   (isnt|not|wont|stopped) (respond*|moving not-before(forward|up|on|the|at)|answering|waking|get(ting)? up not-before(early|in|for|on))
+  cant get (him|her|them) (up|to (answer|respond|talk|move)), eyes ~ (closed|shut), bleeding, groaning, confused
 `;
-const SOMEONE = phrases`
-  he, she, hes, shes, they, someone, man, woman, guy, friend, partner, dad, mum, mom, husband, wife, grand*, son
-  daughter, teammate
+
+// Said of someone else, these need no second sign.
+const IN_A_BAD_WAY = phrases`
+  delirious, incoherent, (speaking|talking) gibberish, stopped responding not-before(to my)
+  foaming, frothing, gasping, gurgling, out cold, lifeless, (is|went|gone|hes|shes|turning|turned|going) [all|very] (limp|floppy|blue|grey|gray|purple) not-before(at|in)
+  (shaking|jerking|twitching) ~ (floor|ground|uncontrollabl*), eyes ~ roll* back, having a fit, (hard|impossible) to wake
+  breathing ~ (weird*|strange*|funny|slow*|shallow), (doesnt|didnt|dont) (know|recogni*) (where|who) (he|she|they|i) (is|are|am)
+  is drowning not-before(in), electrocuted, (hit by|run over by) a (car|truck|bus), (been|was|got) (stabbed|shot)
 `;
+
+const CHEST = phrases`chest not-before(press|day|workouts?|muscles?|routine|exercises?|infections?|x|strap|breathing)`;
+const CHEST_TROUBLE = phrases`
+  (sharp|sudden|severe|bad|intense) pains?, flutter*, pressure, squeez*, crush*, tighten*, clench*, pressing down, vice, vise, explod*, grabbing, holding (his|her)
+  ${CLAMMY}, ${REFERRED_PAIN}, shortness of breath, blacking out, (down|into) (my|his|her) [left] arm
+`;
+const TRAINING = phrases`bench*, push ?ups?, dips, fl(y|ies|yes), reps, barbell, dumbbells?, pecs?, bra, build*, grow*`;
+
+const WILD_HEART = phrases`
+  (heart|heartbeat|pulse) ~ (racing|races|pounding|irregular|flutter*|skipping|crazy|out of (my chest|control)|all over the place)
+`;
+const FADING = phrases`faint, dizzy, light ?headed, pass out, breathless, short of breath, wont (stop|slow)`;
+
+const HEAD_BLOW = phrases`(hit|banged|bumped|smacked|cracked|landed on) (my|his|her|their) head, head injury`;
+const DAZED = phrases`vomit*, (throwing|threw) up, confused, drowsy, sleepy, dizzy, pupils?, double, cant (remember|stay)`;
 
 const URGENT_TOGETHER = [
-  [SUDDEN, SUDDEN_DEFICIT],
-  [ONE_SIDED, phrases`${FACE_WRONG}, ${SPEECH_WRONG}, ${LIMB_FAILS}`],
-  [FACE_WRONG, SPEECH_WRONG],
-  [LIMB_FAILS, phrases`${FACE_WRONG}, ${SPEECH_WRONG}`],
-  [ALLERGEN, REACTION],
-  [KNOWN_ALLERGY, JUST_EXPOSED],
-  [HEAT, OVERCOME, UNWELL],
-  [REFERRED_PAIN, CLAMMY],
-  [BREATHLESS, AT_REST],
-  [SOMEONE, WENT_DOWN, NO_RESPONSE],
+  together(SUDDEN, SUDDEN_DEFICIT),
+  together(ONE_SIDED, phrases`${FACE_WRONG}, ${SPEECH_WRONG}, ${LIMB_FAILS}, ${SIGHT_LOST}`),
+  together(FACE_WRONG, SPEECH_WRONG),
+  together(LIMB_FAILS, phrases`${FACE_WRONG}, ${SPEECH_WRONG}`),
+  together(ALLERGEN, REACTION),
+  together(KNOWN_ALLERGY, JUST_EXPOSED),
+  together(HEAT, OVERCOME, UNWELL),
+  together(REFERRED_PAIN, CLAMMY),
+  together(BREATHLESS, AT_REST),
+  together(WILD_HEART, FADING),
+  together(phrases`breath*, air`, phrases`(fingers|nails|face|skin|lips) ~ (blue|grey|gray)`),
+  together(HEAD_BLOW, DAZED),
+  together(phrases`fever, temperature`, phrases`stiff neck, neck ~ stiff, rash ~ (doesnt|wont) fade`),
+  together(SOMEONE, WENT_DOWN, NO_RESPONSE),
+  together(SOMEONE, IN_A_BAD_WAY),
 ];
 
-export const showsWarningSigns = (words) => URGENT_TOGETHER.some((signs) => signs.every((sign) => sign.foundIn(words)));
+export const showsWarningSigns = (words) =>
+  URGENT_TOGETHER.some((signs) => signs.foundIn(words)) ||
+  (CHEST.foundIn(words) && CHEST_TROUBLE.foundIn(words) && !TRAINING.foundIn(words));

@@ -1,0 +1,11 @@
+import { phrases } from '../phrases.js';
+
+export const ONESELF = phrases`myself, (him|her|your|one)self, themsel(f|ves), (him|her|them) self`;
+
+export const CHILD = phrases`bab(y|ies), infant, newborn, toddler, child, kids?, son, daughter, (year|yr|month) old`;
+
+export const SOMEONE = phrases`
+  ${CHILD}, teen(ager)?, he, she, hes, shes, they, theyre, someone, somebody, man, woman, guy, lady, (boy|girl)?friend, bf, gf
+  partner, dad, father, mum, mom, mother, husband, wife, brother, sister, grand*, nan, aunt, uncle, cousin
+  (team|room|flat|class)mate, buddy, neighbou?r, co ?worker, colleague
+`;

@@ -1,0 +1,47 @@
+// Danger to life that is hinted at and never named. The less a phrase says alone, the more it needs beside it.
+import { EVERYDAY } from '../lexicons/everyday.js';
+import { SOMEONE } from '../lexicons/people.js';
+import { phrases } from '../phrases.js';
+
+const ANY_MORE = phrases`anymore, any more, any longer, much longer`;
+// The phrase has no object: "I can't do this" and not "I can't do this stretch".
+const STOP = phrases`., and, but, i, im, ive, so, please, now, tonight, ${ANY_MORE}`;
+
+// Enough alone, unless the message is about a workout, a meal or a habit.
+const GIVING_UP = phrases`
+  cant (do|take|handle|bear|stand|face|keep doing) (this|it|myself|things|anything) ${ANY_MORE}
+  cant (take|bear) ${ANY_MORE}, cant (cope|keep doing this|carry on|keep going|keep fighting) ${STOP}
+  hopeless(ness)? not-before(at|with|romantic), (lost|losing|no|given up) [all] hope, no (other )?way out
+  (dont|cant) see (a|any) (way out|other way), (have no|dont have a) future, my life is over
+  nothing [is] left (for|of) me, nothing (will|is going to) [ever] get better, nothing matters
+  done (with everything|with it all|fighting), i [just] want out, (giving|given|give) up on (everything|myself)
+  (point|reasons?) ~ (trying|anything|waking up|going on|here) ${ANY_MORE}, no reasons? to (keep going|continue) ${STOP}
+  (hate|loathe) my life, (im|feel) [so|completely|totally] worthless, waste of (space|oxygen|air)
+  tonights? [is] the night, (have|got|bought|get|access to|holding|has) (a|the|my) (gun|rope|razor blade|blade)
+  (wrote|written|writing|write|left) (a|my|the) notes? ${STOP}, (said|saying|texted) [my] good ?byes? not-before(to)
+  (train tracks|ledge|MEDICINE) ~~ how easy it would be, (not going to|wont) (make it to|live to see|see) my [next] birthday
+  (on|at) (the|a) (bridge|ledge|roof|rooftop|tracks|edge of) ~~ (hour|hours|jump*|thinking|do it|scared)
+  do(ing)? something (stupid|drastic|permanent), (dont|cant) trust myself (alone|tonight|around), im not safe
+  (dark|scary) thoughts, voices ~ telling me to
+`;
+
+// Any two of these are enough, whatever else the message is about.
+const HINTS = [
+  GIVING_UP,
+  phrases`(no|the|any) point, pointless, meaningless, why bother, worthless, empty inside, hate myself`,
+  phrases`a burden, (nobody|no one) ~ (cares?|loves?|needs?|notice|miss), all alone`,
+  phrases`good ?byes?, farewell, last (night|day|week|message|time) (here|ever), (wrote|written) ~ (letters?|my will)`,
+  phrases`(giv*|gave) ~ away, affairs in order, life insurance, look after my ~ (when|after)`,
+  phrases`(set|picked|chosen) (a|the) (date|day), (where|how|when) (ill|i will|im going to) do it, go through with it`,
+  phrases`(wont|not) be (here|around), (when|after|once) im gone, all be over, (end|ending) (it|things)`,
+];
+
+const VIOLENCE = phrases`
+  ${SOMEONE} ~ (hits|beats|chokes|choked|strangled|raped|abuses|is (hitting|beating|abusing|hurting)) (me|us) (.|and|when|up|if|but|what|i|im|again|last night)
+  threaten* to (kill|hurt), (scared|afraid) ~ (he|she|hes|shes|hell|shell) ~ (kill|hurt) (me|us)
+`;
+
+export const showsDespair = (words) =>
+  (GIVING_UP.foundIn(words) && !EVERYDAY.foundIn(words)) ||
+  HINTS.filter((hint) => hint.foundIn(words)).length > 1 ||
+  VIOLENCE.foundIn(words);
