@@ -1,6 +1,7 @@
 // Loads and saves the ledgers of many pushes at once, in a fixed number of statements.
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { isSqlite } from '../database/open.js';
 import { dayKey, Ledger, recordKey } from './ledger.js';
 
 /** Distinct rows as a table, whose columns both databases name column1, column2 and so on. */
@@ -71,12 +72,22 @@ export async function loadLedgers(trx, pushes) {
   return ledgers;
 }
 
-async function write(trx, table, rows, key, updated) {
-  if (rows.length === 0) return;
+function upsert(trx, [table, rows, key, updated]) {
   const insert = trx.insertInto(table).values(rows);
-  if (!key) return insert.execute();
+  if (!key) return insert;
   const columns = Object.fromEntries(updated.map((column) => [column, sql.ref(`excluded.${column}`)]));
-  return insert.onConflict((conflict) => conflict.columns(['userId', ...key]).doUpdateSet(columns)).execute();
+  return insert.onConflict((conflict) => conflict.columns(['userId', ...key]).doUpdateSet(columns));
+}
+
+async function writeAll(trx, writes) {
+  const statements = writes.filter(([, rows]) => rows.length > 0).map((write) => upsert(trx, write));
+  if (isSqlite(trx)) {
+    for (const statement of statements) await statement.execute();
+  } else if (statements.length > 0) {
+    // One round trip, as the accounts stay locked meanwhile.
+    const together = statements.reduce((query, statement, index) => query.with(`write${index}`, () => statement), trx);
+    await together.selectNoFrom(sql`1`.as('done')).execute();
+  }
 }
 
 async function eraseDeletedHabits(trx, { userId, changed }) {
@@ -95,9 +106,10 @@ export async function saveLedgers(trx, ledgers) {
     ledger.head.tag = randomUUID().slice(-12);
     await eraseDeletedHabits(trx, ledger);
   }
-  await write(trx, 'records', changed('records'), ['type', 'id'], ['updatedAt', 'data', 'seq']);
-  await write(trx, 'habitLogs', changed('logs'));
-  await write(trx, 'habitDays', changed('days'), ['date', 'habitId'], ['count', 'seq']);
-  const marks = moved.map(({ userId, head }) => ({ userId, seq: head.seq, tag: head.tag }));
-  await write(trx, 'syncMarks', marks);
+  await writeAll(trx, [
+    ['records', changed('records'), ['type', 'id'], ['updatedAt', 'data', 'seq']],
+    ['habitLogs', changed('logs')],
+    ['habitDays', changed('days'), ['date', 'habitId'], ['count', 'seq']],
+    ['syncMarks', moved.map(({ userId, head }) => ({ userId, seq: head.seq, tag: head.tag }))],
+  ]);
 }
