@@ -2,6 +2,7 @@
 // nothing on Hermes. Nothing here depends on the clock or the process's time zone.
 import { startOfWeek } from 'date-fns/startOfWeek';
 
+export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 

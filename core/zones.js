@@ -1,8 +1,7 @@
 // Between instants and wall clocks. Hermes keeps a stale zone in Date's local methods and lacks what
 // @date-fns/tz needs, so this uses only Intl.DateTimeFormat.
-import { DAY_MS, shiftDate, toDate, toDay } from './dates.js';
+import { DAY_MS, MINUTE_MS, toDate, toDay } from './dates.js';
 
-const MINUTE_MS = 60_000;
 const PROBE_MINUTES = 2 ** 14;
 const formatters = new Map();
 
@@ -28,7 +27,7 @@ export function isTimeZone(name) {
 }
 
 /** Milliseconds that the zone's clocks are ahead of UTC at an instant. */
-export function zoneOffset(instant, timeZone) {
+function zoneOffset(instant, timeZone) {
   const [month, day, year, hour, minute, second] = formatterFor(timeZone).format(instant).match(/\d+/g).map(Number);
   return Date.UTC(year, month - 1, day, hour % 24, minute, second) - Math.floor(instant / 1000) * 1000;
 }
@@ -72,6 +71,3 @@ export function zoneCalendar(timeZone) {
   }
   return (day, time) => resolveWallTime(day, time, offsetAt);
 }
-
-export const nextMidnight = (instant, timeZone) =>
-  instantAt(shiftDate(localDate(instant, timeZone), 1), '00:00', timeZone);

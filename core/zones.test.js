@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { instantAt, isTimeZone, nextMidnight, toDate, toDay, wallClock, zoneCalendar } from './index.js';
+import { instantAt, isTimeZone, toDate, toDay, wallClock, zoneCalendar } from './index.js';
 
 const iso = (instant) => new Date(instant).toISOString().slice(0, 16);
 
@@ -19,8 +19,8 @@ test('a skipped time moves forward and a repeated one is its first passing', () 
 });
 
 test('the next midnight allows for short days and for a midnight that is skipped', () => {
-  assert.equal(iso(nextMidnight(Date.parse('2026-03-28T23:00Z'), 'Europe/Berlin')), '2026-03-29T22:00');
-  assert.equal(iso(nextMidnight(Date.parse('2026-09-05T16:00Z'), 'America/Santiago')), '2026-09-06T04:00');
+  assert.equal(iso(instantAt('2026-03-30', '00:00', 'Europe/Berlin')), '2026-03-29T22:00');
+  assert.equal(iso(instantAt('2026-09-06', '00:00', 'America/Santiago')), '2026-09-06T04:00');
 });
 
 test('zoneCalendar agrees with instantAt on every day of a year', () => {

@@ -1,9 +1,6 @@
-import { sql } from 'kysely';
 import { DEFAULT_MESSAGE_TIME } from '../../core/index.js';
-import { owner, primary, required } from '../database/columns.js';
-
-const unique = (column) => column.notNull().unique();
-const startingAs = (value) => (column) => column.notNull().defaultTo(value);
+import { isOneOf } from '../database/checks.js';
+import { owner, primary, required, startingAs, unique } from '../database/columns.js';
 
 export async function up(db) {
   await db.schema
@@ -24,7 +21,7 @@ export async function up(db) {
     .addColumn('pushToken', 'text')
     .addColumn('createdAt', 'text', required)
     .addColumn('deletionRequestedAt', 'text')
-    .addCheckConstraint('tier_is_free_or_pro', sql`tier in ('free', 'pro')`)
+    .addCheckConstraint('tier_is_free_or_pro', isOneOf('tier', ['free', 'pro']))
     .execute();
 
   await db.schema

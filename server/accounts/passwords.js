@@ -45,9 +45,10 @@ export async function signInByPassword(app, { email, password }, ip) {
     [FAILURES_BY_IP, ip],
     [FAILURES_BY_EMAIL, email],
   ];
-  for (const limit of limits) await app.limiter.spend(...limit);
-  const row = await findUserRow(app.db, 'email', email);
-  if (!(await matches(row?.passwordHash, password))) throw wrongCredentials();
-  for (const limit of limits) await app.limiter.refund(...limit);
+  const row = await app.limiter.countFailures(limits, async () => {
+    const found = await findUserRow(app.db, 'email', email);
+    return (await matches(found?.passwordHash, password)) && found;
+  });
+  if (!row) throw wrongCredentials();
   return startIfPasswordStands(app, row);
 }

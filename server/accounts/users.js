@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { CODE_LENGTHS } from '../../core/index.js';
+import { ignoreDuplicates } from '../database/rows.js';
 import { randomCode } from '../platform/secrets.js';
 import { iso } from '../platform/time.js';
 
@@ -34,8 +36,8 @@ export async function updateUser(db, id, columns) {
 export async function createUser(db, { email, passwordHash }, now) {
   const row = await db
     .insertInto('users')
-    .values({ id: randomUUID(), email, passwordHash, inviteCode: randomCode(8), createdAt: iso(now) })
-    .onConflict((conflict) => conflict.doNothing())
+    .values({ id: randomUUID(), email, passwordHash, inviteCode: randomCode(CODE_LENGTHS.invite), createdAt: iso(now) })
+    .onConflict(ignoreDuplicates)
     .returningAll()
     .executeTakeFirst();
   const inviteCodeWasTaken = !row && !(await findUserRow(db, 'email', email));

@@ -1,4 +1,5 @@
 // Reading messages, and their form in the API.
+import { ignoreDuplicates } from '../database/rows.js';
 import { notFound } from '../http/errors.js';
 import { iso } from '../platform/time.js';
 
@@ -51,6 +52,6 @@ export async function reportReply(db, userId, id, reason, now) {
   await db
     .insertInto('chatReports')
     .values({ userId, messageId: id, question: question.text, reply: reply.text, reason, createdAt: iso(now) })
-    .onConflict((conflict) => conflict.doNothing())
+    .onConflict(ignoreDuplicates)
     .execute();
 }

@@ -1,7 +1,5 @@
 import { sql } from 'kysely';
-import { owner, primary, required } from '../database/columns.js';
-
-const flag = (column) => column.notNull().defaultTo(0);
+import { owner, partOf, primary, required, startingAs } from '../database/columns.js';
 
 export async function up(db) {
   const index = (name, table, columns) => db.schema.createIndex(name).on(table).columns(columns);
@@ -12,7 +10,7 @@ export async function up(db) {
     .addColumn('id', 'text', primary)
     .addColumn('userId', 'text', owner)
     .addColumn('title', 'text', required)
-    .addColumn('eatingConcern', 'integer', flag)
+    .addColumn('eatingConcern', 'integer', startingAs(0))
     .addColumn('createdAt', 'text', required)
     .addColumn('updatedAt', 'text', required)
     .execute();
@@ -23,7 +21,7 @@ export async function up(db) {
     .createTable('chatMessages')
     .addColumn('userId', 'text', owner)
     .addColumn('id', 'text', required)
-    .addColumn('threadId', 'text', (column) => column.notNull().references('chatThreads.id').onDelete('cascade'))
+    .addColumn('threadId', 'text', partOf('chatThreads.id'))
     .addColumn('position', 'integer', required)
     .addColumn('role', 'text', required)
     .addColumn('text', 'text', required)
@@ -34,7 +32,7 @@ export async function up(db) {
     .addColumn('countedOn', 'text')
     .addColumn('leaseId', 'text')
     .addColumn('leaseUntil', 'text')
-    .addColumn('stopRequested', 'integer', flag)
+    .addColumn('stopRequested', 'integer', startingAs(0))
     .addPrimaryKeyConstraint('chatMessagesKey', ['userId', 'id'])
     .addUniqueConstraint('chatMessagesInOrder', ['threadId', 'position'])
     .execute();

@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 import { LIMITS } from '../../core/index.js';
 import { hasLength, isDate, isWholeBetween } from '../database/checks.js';
-import { primary, required } from '../database/columns.js';
+import { listedLast, primary, required, unique } from '../database/columns.js';
 
 export async function up(db) {
   await db.schema
@@ -12,7 +12,7 @@ export async function up(db) {
     .addColumn('icon', 'text', required)
     .addColumn('defaultTarget', 'integer', required)
     .addColumn('category', 'text', required)
-    .addColumn('position', 'integer', (column) => column.notNull().defaultTo(1000))
+    .addColumn('position', 'integer', listedLast)
     .addCheckConstraint('id_has_1_to_60_characters', hasLength('id', 60))
     .addCheckConstraint('name_has_1_to_60_characters', hasLength('name', LIMITS.name))
     .addCheckConstraint('icon_is_an_emoji', sql`${hasLength('icon', 16)} and octet_length(icon) >= length(icon) + 2`)
@@ -23,7 +23,7 @@ export async function up(db) {
   await db.schema
     .createTable('dailyMessages')
     .addColumn('id', 'text', primary)
-    .addColumn('date', 'text', (column) => column.notNull().unique())
+    .addColumn('date', 'text', unique)
     .addColumn('text', 'text', required)
     .addCheckConstraint('date_is_a_real_yyyy_mm_dd', isDate(db, 'date'))
     .addCheckConstraint('text_has_1_to_200_characters', hasLength('text', 200))

@@ -17,11 +17,11 @@ export const migrations = {
   '002-accounts': accounts,
   '003-sync': sync,
   '004-content': content,
+  '005-chat': chat,
   '020-routines': routines,
   '021-shares': shares,
   '022-friends': friends,
   '040-mindfulness': mindfulness,
-  '005-chat': chat,
   '050-store': store,
   '051-support': support,
 };

@@ -2,10 +2,9 @@
 import { Migrator } from 'kysely';
 import { localDate } from '../../core/index.js';
 import { migrations } from './migrations.js';
+import { ignoreDuplicates } from './rows.js';
 import { starterContent } from './starterContent.js';
 import { transact } from './transactions.js';
-
-const ignoreDuplicates = (conflict) => conflict.doNothing();
 
 async function migrate(db) {
   const provider = { getMigrations: async () => migrations };

@@ -4,3 +4,6 @@ export function rowsBy(column, rows) {
   for (const row of rows) groups.get(row[column]).push(row);
   return (value) => groups.get(value) ?? [];
 }
+
+/** For `onConflict`: a row that is already there stays as it is. */
+export const ignoreDuplicates = (conflict) => conflict.doNothing();

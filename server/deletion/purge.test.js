@@ -110,10 +110,8 @@ test('the purge comes after 7 days, or after 25 while a paid order waits to be s
   assert.deepEqual(await remainingAfter(1), [false, false, false]);
 });
 
-test(
-  "an erased account's words are gone from the SQLite files too",
-  { skip: Boolean(process.env.TEST_DATABASE_URL) },
-  async (t) => {
+if (!process.env.TEST_DATABASE_URL) {
+  test("an erased account's words are gone from the SQLite files too", async (t) => {
     const storage = await createStorage();
     const sqliteFile = join(storage.env.DATA_DIR, 'wellness.sqlite');
     const api = await testApp(t, { config: { sqliteFile } });
@@ -125,8 +123,8 @@ test(
     api.clock.advance(7 * DAY_MS);
     await api.app.runJob('purge-accounts');
     assert.ok(!(await onDisk()).includes('zanzibar'));
-  },
-);
+  });
+}
 
 test('a server that was down purges as it starts', async (t) => {
   const storage = await createStorage();

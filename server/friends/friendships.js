@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { CODE_LENGTHS } from '../../core/index.js';
 import { findUserRow, updateUser } from '../accounts/users.js';
+import { ignoreDuplicates } from '../database/rows.js';
 import { randomCode } from '../platform/secrets.js';
 import { iso } from '../platform/time.js';
 
@@ -23,7 +24,7 @@ export async function befriend(db, userId, otherId, now) {
   const made = await db
     .insertInto('friendships')
     .values({ id: randomUUID(), ...pairOf(userId, otherId), createdAt: iso(now) })
-    .onConflict((conflict) => conflict.doNothing())
+    .onConflict(ignoreDuplicates)
     .returning('id')
     .execute();
   return made.length > 0;

@@ -1,4 +1,4 @@
-import { owner, primary, required } from '../database/columns.js';
+import { owner, primary, required, startingAs } from '../database/columns.js';
 
 export async function up(db) {
   // One row for a pair, with the lower id as userA. Entering a code is both sides' consent, so none is pending.
@@ -7,7 +7,7 @@ export async function up(db) {
     .addColumn('id', 'text', primary)
     .addColumn('userA', 'text', owner)
     .addColumn('userB', 'text', owner)
-    .addColumn('status', 'text', (column) => column.notNull().defaultTo('accepted'))
+    .addColumn('status', 'text', startingAs('accepted'))
     .addColumn('createdAt', 'text', required)
     .addUniqueConstraint('one_friendship_for_a_pair', ['userA', 'userB'])
     .execute();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { idField, inviteCodeSchema, localDate, publicLink } from '../../core/index.js';
+import { ignoreDuplicates } from '../database/rows.js';
 import { ApiError, notFound } from '../http/errors.js';
 import { lookUpCode } from '../platform/guessing.js';
 import { iso } from '../platform/time.js';
@@ -55,7 +56,7 @@ export async function friendRoutes(app) {
       await db
         .insertInto('cheers')
         .values({ id: randomUUID(), fromId: user.id, toId, date: todayOf(user), createdAt: iso(now()) })
-        .onConflict((conflict) => conflict.doNothing())
+        .onConflict(ignoreDuplicates)
         .execute();
       return {};
     },

@@ -1,12 +1,9 @@
 import { sql } from 'kysely';
 import { LIMITS, SESSION_SECONDS, SESSION_TYPES } from '../../core/index.js';
-import { hasLength, isWholeBetween } from '../database/checks.js';
+import { hasLength, isMediaAddress, isOneOf, isWholeBetween } from '../database/checks.js';
 import { primary, required } from '../database/columns.js';
 
-const isKnownType = sql`type in (${sql.join(SESSION_TYPES.map(({ id }) => sql.lit(id)))})`;
-
-const isAudioAddress = sql`(substr(audio_url, 1, 7) = '/media/' or substr(audio_url, 1, 8) = 'https://')
-  and length(audio_url) between 9 and 2000 and audio_url not like '% %'`;
+const TYPES = SESSION_TYPES.map(({ id }) => id);
 
 export async function up(db) {
   await db.schema
@@ -25,12 +22,12 @@ export async function up(db) {
     .addCheckConstraint('id_has_1_to_60_characters', hasLength('id', 60))
     .addCheckConstraint('title_has_1_to_60_characters', hasLength('title', LIMITS.name))
     .addCheckConstraint('description_has_1_to_200_characters', hasLength('description', 200))
-    .addCheckConstraint('type_is_breathing_bodyscan_or_short', isKnownType)
+    .addCheckConstraint('type_is_breathing_bodyscan_or_short', isOneOf('type', TYPES))
     .addCheckConstraint(
       'length_sec_is_60_to_1200',
       isWholeBetween('lengthSec', SESSION_SECONDS.min, SESSION_SECONDS.max),
     )
-    .addCheckConstraint('audio_url_is_a_media_path_or_https_without_spaces', isAudioAddress)
+    .addCheckConstraint('audio_url_is_a_media_path_or_https_without_spaces', isMediaAddress('audioUrl'))
     .addCheckConstraint('inhale_is_1_to_20', isWholeBetween('inhale', 1, 20))
     .addCheckConstraint('hold_is_0_to_20', isWholeBetween('hold', 0, 20))
     .addCheckConstraint('exhale_is_1_to_20', isWholeBetween('exhale', 1, 20))

@@ -5,13 +5,10 @@ const MISSES_BY_ACCOUNT = { name: 'code-account', max: 20, windowMs: 15 * MINUTE
 const MISSES_BY_IP = { name: 'code-ip', max: 100, windowMs: 15 * MINUTE_MS };
 
 /** Gives what `find` does, and counts it against the caller if that is nothing. */
-export async function lookUpCode({ server: { limiter }, user, ip }, find) {
+export function lookUpCode({ server: { limiter }, user, ip }, find) {
   const limits = [
     [MISSES_BY_ACCOUNT, user.id],
     [MISSES_BY_IP, ip],
   ];
-  for (const limit of limits) await limiter.spend(...limit);
-  const found = await find();
-  if (found) await Promise.all(limits.map((limit) => limiter.refund(...limit)));
-  return found;
+  return limiter.countFailures(limits, find);
 }

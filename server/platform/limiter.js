@@ -19,34 +19,54 @@ export function createLimiter(app) {
     db.deleteFrom('attempts').where('resetsAt', '<=', iso(now())).execute(),
   );
 
-  return {
-    /** Counts one attempt, or throws 429. Call it before the work, so that racing attempts all count, and outside any transaction. */
-    async spend(rule, subject) {
-      if (!config.rateLimits) return;
-      const lapsed = sql`attempts.resets_at <= ${iso(now())}`;
-      const { count, resetsAt } = await db
-        .insertInto('attempts')
-        .values({ keyHash: keyHash(rule, subject), count: 1, resetsAt: iso(now() + rule.windowMs) })
-        .onConflict((conflict) =>
-          conflict.column('keyHash').doUpdateSet({
-            count: sql`case when ${lapsed} then 1 else attempts.count + 1 end`,
-            resetsAt: sql`case when ${lapsed} then excluded.resets_at else attempts.resets_at end`,
-          }),
-        )
-        .returning(['count', 'resetsAt'])
-        .executeTakeFirst();
-      if (count > rule.max) throw tooManyAttempts(Date.parse(resetsAt) - now());
-    },
+  /** Counts one attempt, or throws 429. Call it before the work, so that racing attempts all count, and outside any transaction. */
+  async function spend(rule, subject) {
+    if (!config.rateLimits) return;
+    const lapsed = sql`attempts.resets_at <= ${iso(now())}`;
+    const { count, resetsAt } = await db
+      .insertInto('attempts')
+      .values({ keyHash: keyHash(rule, subject), count: 1, resetsAt: iso(now() + rule.windowMs) })
+      .onConflict((conflict) =>
+        conflict.column('keyHash').doUpdateSet({
+          count: sql`case when ${lapsed} then 1 else attempts.count + 1 end`,
+          resetsAt: sql`case when ${lapsed} then excluded.resets_at else attempts.resets_at end`,
+        }),
+      )
+      .returning(['count', 'resetsAt'])
+      .executeTakeFirst();
+    if (count > rule.max) throw tooManyAttempts(Date.parse(resetsAt) - now());
+  }
 
-    /** Gives an attempt back, for a rule that counts only failures. */
-    async refund(rule, subject) {
-      if (!config.rateLimits) return;
-      await db
-        .updateTable('attempts')
-        .set({ count: sql`count - 1` })
-        .where('keyHash', '=', keyHash(rule, subject))
-        .where('count', '>', 0)
-        .execute();
-    },
-  };
+  /** Gives an attempt back. */
+  async function refund(rule, subject) {
+    if (!config.rateLimits) return;
+    await db
+      .updateTable('attempts')
+      .set({ count: sql`count - 1` })
+      .where('keyHash', '=', keyHash(rule, subject))
+      .where('count', '>', 0)
+      .execute();
+  }
+
+  /**
+   * Gives what `attempt` does. It counts against each `[rule, subject]` only if `failed(result)`: one that another
+   * of the limits refused, or that threw, tried nothing.
+   */
+  async function countFailures(limits, attempt, failed = (result) => !result) {
+    const spent = [];
+    let counts = false;
+    try {
+      for (const limit of limits) {
+        await spend(...limit);
+        spent.push(limit);
+      }
+      const result = await attempt();
+      counts = failed(result);
+      return result;
+    } finally {
+      if (!counts) for (const limit of spent) await refund(...limit);
+    }
+  }
+
+  return { spend, refund, countFailures };
 }

@@ -1,10 +1,9 @@
 // Routine templates. The constraints are the routine schema's rules, so any row makes a routine that can be saved.
 import { sql } from 'kysely';
 import { EXERCISE_RANGES, LIMITS, MEAL_SLOTS, ROUTINE_KINDS, ROUTINE_LIMITS } from '../../core/index.js';
-import { hasLength, isWholeBetween } from '../database/checks.js';
-import { primary, required } from '../database/columns.js';
+import { hasLength, isOneOf, isWholeBetween } from '../database/checks.js';
+import { listedLast, partOf, primary, required } from '../database/columns.js';
 
-const isOneOf = (column, values) => sql`${sql.ref(column)} in (${sql.join(values.map((value) => sql.lit(value)))})`;
 const isInRange = (column) => isWholeBetween(column, ...EXERCISE_RANGES[column]);
 
 export async function up(db) {
@@ -14,7 +13,7 @@ export async function up(db) {
     .addColumn('kind', 'text', required)
     .addColumn('name', 'text', required)
     .addColumn('description', 'text', required)
-    .addColumn('position', 'integer', (column) => column.notNull().defaultTo(1000))
+    .addColumn('position', 'integer', listedLast)
     .addCheckConstraint('id_has_1_to_60_characters', hasLength('id', 60))
     .addCheckConstraint('kind_is_workout_or_diet', isOneOf('kind', ROUTINE_KINDS))
     .addCheckConstraint('name_has_1_to_60_characters', hasLength('name', LIMITS.name))
@@ -26,9 +25,7 @@ export async function up(db) {
     db.schema
       .createTable(name)
       .addColumn('id', 'text', primary)
-      .addColumn('templateId', 'text', (column) =>
-        column.notNull().references('routineTemplates.id').onDelete('cascade'),
-      )
+      .addColumn('templateId', 'text', partOf('routineTemplates.id'))
       .addColumn('position', 'integer', required)
       .addUniqueConstraint(`${name}HaveOwnPositions`, ['templateId', 'position'])
       .addCheckConstraint(`position_is_1_to_${most}`, isWholeBetween('position', 1, most));

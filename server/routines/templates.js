@@ -1,3 +1,5 @@
+import { rowsBy } from '../database/rows.js';
+
 const toExercise = ({ name, sets, reps, durationSec, restSec }) => ({
   name,
   sets,
@@ -21,15 +23,15 @@ export async function listRoutineTemplates(db) {
       db.selectFrom(table).selectAll().orderBy('position').orderBy('id').execute(),
     ),
   );
-  const partsOf = (id, rows) => rows.filter((row) => row.templateId === id);
+  const [exercisesOf, mealsOf] = [rowsBy('templateId', exercises), rowsBy('templateId', meals)];
   return templates
     .map(({ id, kind, name, description }) => ({
       id,
       kind,
       name,
       description,
-      exercises: kind === 'workout' ? partsOf(id, exercises).map(toExercise) : [],
-      meals: kind === 'diet' ? partsOf(id, meals).map(toMeal) : [],
+      exercises: kind === 'workout' ? exercisesOf(id).map(toExercise) : [],
+      meals: kind === 'diet' ? mealsOf(id).map(toMeal) : [],
     }))
     .filter((template) => template.exercises.length + template.meals.length > 0);
 }

@@ -1,4 +1,4 @@
-import { owner, primary, required } from '../database/columns.js';
+import { owner, primary, required, startingAs, unique } from '../database/columns.js';
 
 export async function up(db) {
   await db.schema
@@ -6,10 +6,10 @@ export async function up(db) {
     .addColumn('id', 'text', primary)
     .addColumn('ownerId', 'text', owner)
     .addColumn('routineId', 'text', required)
-    .addColumn('code', 'text', (column) => column.notNull().unique())
+    .addColumn('code', 'text', unique)
     .addColumn('snapshot', 'text', required)
-    .addColumn('showToFriends', 'integer', (column) => column.notNull().defaultTo(0))
-    .addColumn('revoked', 'integer', (column) => column.notNull().defaultTo(0))
+    .addColumn('showToFriends', 'integer', startingAs(0))
+    .addColumn('revoked', 'integer', startingAs(0))
     .addColumn('createdAt', 'text', required)
     .execute();
   await db.schema.createIndex('shares_by_owner').on('shares').columns(['ownerId', 'routineId']).execute();

@@ -1,6 +1,7 @@
 // A share is a routine as it was at one moment, behind a code.
 import { randomUUID } from 'node:crypto';
 import { CODE_LENGTHS, routineContent } from '../../core/index.js';
+import { ignoreDuplicates } from '../database/rows.js';
 import { withAccountLock } from '../database/transactions.js';
 import { randomCode } from '../platform/secrets.js';
 import { iso } from '../platform/time.js';
@@ -31,7 +32,7 @@ export async function createShare(db, ownerId, record, now) {
   const row = await db
     .insertInto('shares')
     .values({ ...share, id: randomUUID(), code: randomCode(CODE_LENGTHS.share) })
-    .onConflict((conflict) => conflict.doNothing())
+    .onConflict(ignoreDuplicates)
     .returningAll()
     .executeTakeFirst();
   return row ?? createShare(db, ownerId, record, now);

@@ -2,12 +2,9 @@
 import { sql } from 'kysely';
 import { LIMITS, ORDER_LIMITS } from '../../core/index.js';
 import { hasLength, isMediaAddress, isOneOf, isWholeBetween } from '../database/checks.js';
-import { owner, primary, required } from '../database/columns.js';
+import { listedLast, owner, partOf, primary, required, startingAs } from '../database/columns.js';
 import { isSqlite } from '../database/open.js';
 import { addTrigger, refusal } from '../database/triggers.js';
-
-const partOf = (parent) => (column) => column.notNull().references(parent).onDelete('cascade');
-const last = (column) => column.notNull().defaultTo(1000);
 
 async function createCatalogue(db) {
   await db.schema
@@ -15,8 +12,8 @@ async function createCatalogue(db) {
     .addColumn('id', 'text', primary)
     .addColumn('name', 'text', required)
     .addColumn('description', 'text', required)
-    .addColumn('listed', 'integer', (column) => column.notNull().defaultTo(1))
-    .addColumn('position', 'integer', last)
+    .addColumn('listed', 'integer', startingAs(1))
+    .addColumn('position', 'integer', listedLast)
     .addCheckConstraint('id_has_1_to_60_characters', hasLength('id', 60))
     .addCheckConstraint('name_has_1_to_60_characters', hasLength('name', LIMITS.name))
     .addCheckConstraint('description_has_1_to_1000_characters', hasLength('description', 1000))
@@ -29,7 +26,7 @@ async function createCatalogue(db) {
     .addColumn('productId', 'text', partOf('products.id'))
     .addColumn('url', 'text', required)
     .addColumn('colour', 'text')
-    .addColumn('position', 'integer', last)
+    .addColumn('position', 'integer', listedLast)
     .addPrimaryKeyConstraint('productImagesKey', ['productId', 'url'])
     .addCheckConstraint('url_is_a_media_path_or_https_without_spaces', isMediaAddress('url'))
     .execute();
@@ -44,7 +41,7 @@ async function createCatalogue(db) {
     .addColumn('priceMinor', 'integer', required)
     .addColumn('currency', 'text', required)
     .addColumn('stock', 'integer', required)
-    .addColumn('position', 'integer', last)
+    .addColumn('position', 'integer', listedLast)
     .addCheckConstraint('sku_has_1_to_60_characters', hasLength('sku', ORDER_LIMITS.sku))
     .addCheckConstraint('sku_has_no_spaces', sql`sku not like '% %'`)
     .addCheckConstraint('size_has_1_to_20_characters', hasLength('size', 20))

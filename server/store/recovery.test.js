@@ -101,10 +101,8 @@ test('a server killed during checkouts neither loses stock nor charges twice', a
   assert.deepEqual([await stockOf(server), (await amountsCharged(db)).length], [970, 30]);
 });
 
-test(
-  'two processes on one PostgreSQL never oversell or charge twice',
-  { skip: !process.env.TEST_DATABASE_URL && 'needs PostgreSQL' },
-  async (t) => {
+if (process.env.TEST_DATABASE_URL) {
+  test('two processes on one PostgreSQL never oversell or charge twice', async (t) => {
     const { first, start, db } = await sharedStorage(t);
     const servers = [first, await start()];
     await setVariant(db, BOTTLE, { stock: 7 });
@@ -125,5 +123,5 @@ test(
       [await stockOf(first), await stockOf(first, JOURNAL), (await amountsCharged(db)).length],
       [7 - paid.size, 200 - paid.size, paid.size],
     );
-  },
-);
+  });
+}

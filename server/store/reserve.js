@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { orderTotal, variantLabel } from '../../core/index.js';
 import { isSqlite } from '../database/open.js';
+import { ignoreDuplicates } from '../database/rows.js';
 import { withAccountLock } from '../database/transactions.js';
 import { ApiError, notFound } from '../http/errors.js';
 import { iso } from '../platform/time.js';
@@ -76,7 +77,7 @@ export const reserveOrder = (db, userId, request, now) =>
         shipCountry: shipping.country,
         createdAt: iso(now),
       })
-      .onConflict((conflict) => conflict.doNothing())
+      .onConflict(ignoreDuplicates)
       .returning('id')
       .executeTakeFirst();
     if (!inserted) throw notFound(); // The id is another account's.

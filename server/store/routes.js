@@ -20,15 +20,11 @@ export async function storeRoutes(app) {
     if (!config.local && Object.values(TEST_CARDS).includes(request.card.number)) {
       throw new ApiError(400, 'test_card', 'A test card cannot be used here.');
     }
-    await limiter.spend(DECLINES, userId);
-    let order;
-    try {
-      order = await reserveOrder(db, userId, request, now());
-      if (order.status === 'pending') order = await chargeOrder(app, gateway, order, request.card);
-      return order;
-    } finally {
-      if (order?.status !== 'failed') await limiter.refund(DECLINES, userId);
-    }
+    const place = async () => {
+      const order = await reserveOrder(db, userId, request, now());
+      return order.status === 'pending' ? chargeOrder(app, gateway, order, request.card) : order;
+    };
+    return limiter.countFailures([[DECLINES, userId]], place, ({ status }) => status === 'failed');
   }
 
   app.get(

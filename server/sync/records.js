@@ -18,13 +18,3 @@ export async function findRecord(db, userId, type, id) {
 }
 
 export const listRecords = async (db, userId, type) => (await liveRecords(db, userId, type).execute()).map(toChange);
-
-/** `{ habitId, date, count }` for every habit, between two dates inclusive. */
-export const listDays = (db, userId, from, to) =>
-  db
-    .selectFrom('habitDays')
-    .select(['habitId', 'date', 'count'])
-    .where('userId', '=', userId)
-    .where('date', '>=', from)
-    .where('date', '<=', to)
-    .execute();
