@@ -25,6 +25,9 @@ test('finds the article that a question is about', () => {
     'How do I make “Call grandma on Sunday afternoons” stick?': 'Starting a habit that sticks',
     'Teach me a breathing exercise': 'A breathing exercise',
     'What makes a balanced meal?': 'Building a balanced meal',
+    'how do I lose weight': 'About weight loss',
+    'I keep losing motivation': 'When motivation runs low',
+    'I keep losing my streak': 'Getting back on track after a missed day',
     'I missed a day': 'Getting back on track after a missed day',
     'I’m stressed at work': 'Handling everyday stress',
     'how to stop scrolling at night': 'Breaking a bad habit',
@@ -38,6 +41,7 @@ test('says that it has nothing relevant, and offers no card', async () => {
     'What is the capital of France?',
     'How do I start a business?',
     'How do I run a python script?',
+    'I keep losing my keys',
     '🙂',
   ];
   for (const question of questions) {

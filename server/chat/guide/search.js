@@ -22,10 +22,11 @@ const FILLER = new Set(
 const WEAK = `after amount automatic bad back balance before begin behind between body break broke broken budget build busy
   cheap day early easier easy energy fail fell first form home hours keep learn lost media mind minute new off often page
   plan plant positive present pressure quick remember set short simple small social sources start step stop technique
-  track travel week weight box`;
+  track travel week weight box losing`;
 
 const PHRASES = [
   [/\bmake .{1,70} stick\b/g, 'habit stick'],
+  [/\b(?:(?:lose|losing|burn|burning) (?:\w+ )?(?:weight|fat)|(?:weight|fat)[ -]loss)\b/g, 'weightloss'],
   [/\bhow much\b/g, 'amount'],
   [/\b(warm|push|sit)(?:ing|s)?[ -]?ups?\b/g, '$1up'],
   [/\b(cool|wind)(?:ing|s)?[ -]?downs?\b/g, '$1down'],

@@ -21,7 +21,7 @@ Simple actions settled sooner than demanding ones, and **missing one day made no
   },
   {
     title: 'Getting back on track after a missed day',
-    topics: 'miss skip broke broken lost streak restart fail slip fell behind holiday vacation travel',
+    topics: 'losing miss skip broke broken lost streak restart fail slip fell behind holiday vacation travel',
     body: `One missed day does not undo a habit. The practice you have put in is still there.
 
 - **Do the smallest version today.** There is nothing to make up.
@@ -32,7 +32,7 @@ If you did it and forgot to log it, fill in the earlier day and your streak come
   },
   {
     title: 'When motivation runs low',
-    topics: 'motivated unmotivated lazy procrastinate procrastination willpower discipline bored accountability',
+    topics: 'losing motivated unmotivated lazy procrastinate procrastination willpower discipline bored accountability',
     body: `Motivation often turns up after you start, so make starting easy.
 
 - **Promise yourself two minutes**, with real permission to stop.

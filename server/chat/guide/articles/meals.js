@@ -95,4 +95,18 @@ Regular meals make cravings quieter. When you do want a treat, sit down and enjo
 
 Stomachs differ, so try anything new on an easy day.`,
   },
+  {
+    title: 'About weight loss',
+    topics: 'weightloss slim',
+    body: `I don’t set weight or calorie targets, because what is healthy depends on you. A doctor or dietitian can help with that.
+
+These habits are good for most people, whatever the scales say:
+
+- **Regular meals**, with plenty of vegetables and some protein
+- **Water** in place of sweet drinks
+- **Movement that you enjoy**, on most days
+- **Enough sleep**, which steadies appetite
+
+If thinking about food or weight is getting you down, that is worth telling a professional too.`,
+  },
 ];

@@ -9,6 +9,8 @@ export const mindfulness = [
 3. **Breathe out gently for six.**
 4. Carry on for a minute or two.
 
+For **box breathing**, count four in, hold for four, count four out and hold for four again.
+
 Keep it easy, and go back to normal breathing if you feel light-headed. The Mindfulness library has guided sessions that count for you.`,
     habit: { name: 'One minute of breathing', icon: '🌬️' },
   },
