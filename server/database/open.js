@@ -60,8 +60,11 @@ export function openDatabase({ databaseUrl, sqliteFile }, log) {
 
 export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
+// A stopped PostgreSQL takes its socket file with it, and a stopped container its name.
+const UNREACHED = ['connect', 'getaddrinfo'];
 const OUTAGE_CODES = /^(SQLITE_(BUSY|LOCKED|FULL|IOERR)|08...$|53...$|57P0.$|40P01$|55P03$|E(CONN|PIPE|TIMEDOUT|HOST))/;
 const OUTAGE_MESSAGES = /^(Connection terminated|timeout exceeded when trying|Client has encountered a connection)/;
 
 /** Whether the database is down, full or locked, so that the same request may work later. */
-export const isOutage = (error) => OUTAGE_CODES.test(error.code) || OUTAGE_MESSAGES.test(error.message);
+export const isOutage = (error) =>
+  UNREACHED.includes(error.syscall) || OUTAGE_CODES.test(error.code) || OUTAGE_MESSAGES.test(error.message);
