@@ -8,6 +8,7 @@ export const LIMITS = {
   syncChanges: 500,
   chatMessage: 2000,
   chatPerDay: 50,
+  pastedText: 2000,
 };
 
 export const GOALS = [

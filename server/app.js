@@ -1,6 +1,7 @@
 // Assembles the server. Features find what they share on `app`: config, db, now, limiter, mailer,
 // publicUrl and schedule.
 import Fastify from 'fastify';
+import { LIMITS } from '../core/index.js';
 import { guardRoutes } from './accounts/guards.js';
 import { openDatabase } from './database/open.js';
 import { prepareDatabase } from './database/prepare.js';
@@ -19,6 +20,7 @@ export async function buildApp({ config, now = Date.now, mailer = createMailer(c
     logger: { ...loggerOptions, ...logger },
     trustProxy: config.trustProxy,
     bodyLimit: 256 * 1024,
+    routerOptions: { maxParamLength: LIMITS.pastedText },
     requestTimeout: 60_000,
     return503OnClosing: false,
     frameworkErrors: answerError,

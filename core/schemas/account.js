@@ -25,7 +25,7 @@ export const profileSchema = z
     displayName: textField('Name', LIMITS.name),
     timeZone: z.string().trim().max(64).refine(isTimeZone, 'That is not a time zone, such as Europe/London.'),
     goals: z.array(textField('A goal', 40)).max(12, 'Choose at most 12 goals.'),
-    weekStartsOn: weekdayField,
+    weekStartsOn: weekdayField.nullable(),
     dailyMessageTime: timeField.nullable(),
     pushToken: textField('The push token', 500).nullable(),
     chatSeesProgress: z.boolean(),

@@ -8,7 +8,9 @@ const UNSTORABLE = /[\0\ud800-\udfff]/u;
 /** Trimmed text whose length is counted in characters, so an emoji is one and not two. */
 export function textField(label, max, { optional = false } = {}) {
   return z
-    .string({ error: `${label} is required.` })
+    .string({
+      error: ({ input }) => `${label} ${input === undefined || input === null ? 'is required' : 'must be text'}.`,
+    })
     .trim()
     .min(optional ? 0 : 1, `${label} is required.`)
     .refine(
@@ -22,6 +24,9 @@ export function intField(label, min, max) {
   const error = `${label} must be a whole number from ${min.toLocaleString('en-US')} to ${max.toLocaleString('en-US')}.`;
   return z.int({ error }).min(min, error).max(max, error);
 }
+
+/** A field that may be left out or null, which many clients do not tell apart. */
+export const withDefault = (field, fallback) => field.nullish().transform((value) => value ?? field.parse(fallback));
 
 export const nameField = textField('Name', LIMITS.name);
 export const idField = z.guid('The id must be a UUID.').toLowerCase();

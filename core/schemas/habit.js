@@ -10,11 +10,23 @@ import {
   textField,
   timeField,
   weekdayField,
+  withDefault,
 } from './fields.js';
 
 const EMOJI = /\p{Extended_Pictographic}|\p{Regional_Indicator}|\u20e3/u;
 const targetField = intField('The daily target', 1, LIMITS.targetPerDay);
 const daysField = z.array(weekdayField).transform(sortedSet);
+const timesField = z
+  .array(timeField)
+  .transform(sortedSet)
+  .refine(
+    (times) => times.length <= LIMITS.reminderTimes,
+    `A habit can have at most ${LIMITS.reminderTimes} reminders.`,
+  );
+const historyField = z
+  .array(z.object({ until: dateField, days: daysField, targetPerDay: targetField }))
+  .max(5000, 'A habit can keep at most 5,000 earlier rules.')
+  .transform((rules) => rules.sort((a, b) => a.until.localeCompare(b.until)));
 
 /** What the editor, a template and a chat proposal supply. */
 export const habitDraftSchema = z.object({
@@ -22,27 +34,16 @@ export const habitDraftSchema = z.object({
   icon: textField('Icon', 16).regex(EMOJI, 'The icon must be an emoji.'),
   targetPerDay: targetField,
   days: daysField.refine((days) => days.length > 0, 'Choose at least one day.'),
-  reminderTimes: z
-    .array(timeField)
-    .transform(sortedSet)
-    .refine(
-      (times) => times.length <= LIMITS.reminderTimes,
-      `A habit can have at most ${LIMITS.reminderTimes} reminders.`,
-    )
-    .default([]),
+  reminderTimes: withDefault(timesField, []),
   templateId: textField('Template', 60).nullish(),
 });
 
 export const habitSchema = habitDraftSchema.extend({
   startDate: dateField,
-  createdAt: instantField.optional(),
-  paused: z.boolean().default(false),
-  archived: z.boolean().default(false),
-  history: z
-    .array(z.object({ until: dateField, days: daysField, targetPerDay: targetField }))
-    .max(5000, 'A habit can keep at most 5,000 earlier rules.')
-    .transform((rules) => rules.sort((a, b) => a.until.localeCompare(b.until)))
-    .default([]),
+  createdAt: instantField.nullish(),
+  paused: withDefault(z.boolean(), false),
+  archived: withDefault(z.boolean(), false),
+  history: withDefault(historyField, []),
 });
 
 export const logSchema = z.object({

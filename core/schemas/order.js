@@ -75,5 +75,5 @@ export const orderSchema = z.object({
   shipping: shippingSchema,
   card: cardSchema,
   // The total that the buyer saw. If it is no longer the total, nothing is charged.
-  expected: z.object({ totalMinor: z.int(), currency: z.string() }).optional(),
+  expected: z.object({ totalMinor: z.int(), currency: z.string() }).nullish(),
 });

@@ -1,15 +1,10 @@
 import { z } from 'zod';
 import { EXERCISE_RANGES, MEAL_SLOTS, ROUTINE_KINDS, ROUTINE_LIMITS } from '../routines.js';
-import { dateField, idField, intField, nameField, textField, timeField } from './fields.js';
+import { dateField, idField, intField, nameField, textField, timeField, withDefault } from './fields.js';
 
 const isGiven = (value) => value !== undefined && value !== null;
 
-const listField = (item, max, message) =>
-  z
-    .array(item)
-    .max(max, message)
-    .nullish()
-    .transform((list) => list ?? []);
+const listField = (item, max, message) => withDefault(z.array(item).max(max, message), []);
 
 const exerciseFields = z.object({
   name: nameField,

@@ -1,14 +1,15 @@
 import { z } from 'zod';
-import { emailField, signInSchema, signUpSchema } from '../../core/index.js';
+import { emailField, findLink, signInSchema, signUpSchema } from '../../core/index.js';
 import { bearerToken } from './guards.js';
 import { forgetExpiredLinks, sendConfirmation, sendSignInLink, signInByLink } from './magicLinks.js';
 import { signInByPassword, signUp } from './passwords.js';
 import { endSession, forgetExpiredPairs, refreshSession } from './sessions.js';
 
 const tokenField = z.string().trim().min(1).max(500);
+const linkTokenField = tokenField.transform((text) => findLink(text)?.code ?? text);
 const refreshSchema = z.object({ refreshToken: tokenField });
 const magicSchema = z
-  .object({ email: emailField.optional(), token: tokenField.optional() })
+  .object({ email: emailField.nullish(), token: linkTokenField.nullish() })
   .refine(({ email, token }) => email || token, 'Send an e-mail address, or the token of a link.');
 
 const open = (summary, body) => ({ config: { public: true }, schema: { summary, body } });

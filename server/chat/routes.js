@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { chatMessageSchema, chatReportSchema, DAY_MS, idField, intField } from '../../core/index.js';
 import { requirePro } from '../accounts/guards.js';
 import { toApiError } from '../http/errors.js';
+import { idParams as params } from '../http/params.js';
 import { readQuota } from './allowance.js';
 import { openEventStream, wantsEvents } from './eventStream.js';
 import { guideAnswerer } from './guide/index.js';
@@ -10,7 +11,6 @@ import { createModelAnswerer } from './model/index.js';
 import { createThread, deleteEmptyThreads, findThread, listThreads } from './threads.js';
 import { createTurns } from './turns.js';
 
-const params = z.object({ id: idField });
 const page = (before, size) =>
   z.object({
     before: before.optional(),

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { idField, inviteCodeSchema, localDate, publicLink } from '../../core/index.js';
 import { ignoreDuplicates } from '../database/rows.js';
 import { ApiError, notFound } from '../http/errors.js';
+import { idParams } from '../http/params.js';
 import { lookUpCode } from '../platform/guessing.js';
 import { iso } from '../platform/time.js';
 import { befriend, friendsOf, people, replaceInviteCode, unfriend } from './friendships.js';
@@ -25,7 +26,7 @@ export async function friendRoutes(app) {
 
   app.delete(
     '/friends/:id',
-    { schema: { summary: 'End a friendship, for both', params: z.object({ id: idField }) } },
+    { schema: { summary: 'End a friendship, for both', params: idParams } },
     async ({ user, params }) => {
       if (!(await unfriend(db, user.id, params.id))) throw notAFriend();
       return {};

@@ -10,7 +10,7 @@ const NEW_SHARES = { name: 'share', max: 60, windowMs: HOUR_MS };
 
 // A malformed code is simply one that nobody has.
 const params = z.object({ code: z.string().transform((text) => findCode('share', text) ?? '') });
-const newShareSchema = z.object({ routineId: idField, showToFriends: z.boolean().default(false) });
+const newShareSchema = z.object({ routineId: idField, showToFriends: z.boolean().nullish() });
 const visibilitySchema = z.object({ showToFriends: z.boolean() });
 
 const unavailable = () => notFound('This share is no longer available.');

@@ -1,6 +1,6 @@
-import { z } from 'zod';
-import { idField, orderSchema, TEST_CARDS } from '../../core/index.js';
+import { orderSchema, TEST_CARDS } from '../../core/index.js';
 import { ApiError, notFound } from '../http/errors.js';
+import { idParams } from '../http/params.js';
 import { HOUR_MS } from '../platform/time.js';
 import { findOrder, listOrders } from './orders.js';
 import { chargeOrder, concludeStaleOrders } from './payments.js';
@@ -43,15 +43,11 @@ export async function storeRoutes(app) {
     orders: await listOrders(db, { userId: user.id }),
   }));
 
-  app.get(
-    '/orders/:id',
-    { schema: { summary: 'One order', params: z.object({ id: idField }) } },
-    async ({ user, params }) => {
-      const order = await findOrder(db, { id: params.id, userId: user.id });
-      if (!order) throw notFound('There is no such order.');
-      return { order };
-    },
-  );
+  app.get('/orders/:id', { schema: { summary: 'One order', params: idParams } }, async ({ user, params }) => {
+    const order = await findOrder(db, { id: params.id, userId: user.id });
+    if (!order) throw notFound('There is no such order.');
+    return { order };
+  });
 
   if (gateway) app.schedule('conclude-orders', '* * * * *', () => concludeStaleOrders(app, gateway));
 }

@@ -10,12 +10,19 @@ export async function supportRoutes(app) {
   app.post(
     '/support',
     { preHandler: requirePro, schema: { summary: 'Write to priority support (Pro)', body: ticketSchema } },
-    async ({ user, body: { id = randomUUID(), ...words } }) => {
+    async ({ user, body: { id, ...words } }) => {
       await app.limiter.spend(TICKETS, user.id);
       // After a lost answer the sender may have edited the form, so the later words stand.
       const ticket = await app.db
         .insertInto('supportTickets')
-        .values({ id, userId: user.id, ...words, priority: 'high', status: 'open', createdAt: iso(app.now()) })
+        .values({
+          id: id ?? randomUUID(),
+          userId: user.id,
+          ...words,
+          priority: 'high',
+          status: 'open',
+          createdAt: iso(app.now()),
+        })
         .onConflict((conflict) => conflict.column('id').doUpdateSet(words).where('supportTickets.userId', '=', user.id))
         .returning(['id', 'userId as ownerId', 'subject', 'body', 'priority', 'status', 'createdAt'])
         .executeTakeFirst();

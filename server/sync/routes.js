@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, LIMITS } from '../../core/index.js';
+import { idField, LIMITS, withDefault } from '../../core/index.js';
 import { iso } from '../platform/time.js';
 import { readChanges } from './changes.js';
 import { readCursor, writeCursor } from './cursor.js';
@@ -10,10 +10,10 @@ import { toChange } from './records.js';
 
 const body = z.object({
   cursor: z.unknown().optional().describe('Null at first, then the cursor of the last answer'),
-  changes: z
-    .array(z.unknown())
-    .max(LIMITS.syncChanges, `A sync can carry at most ${LIMITS.syncChanges} changes.`)
-    .default([]),
+  changes: withDefault(
+    z.array(z.unknown()).max(LIMITS.syncChanges, `A sync can carry at most ${LIMITS.syncChanges} changes.`),
+    [],
+  ),
   device: idField.nullish(),
 });
 
