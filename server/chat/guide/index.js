@@ -11,7 +11,7 @@ const OFFER = `You could ask me:
 - How is my week going?`;
 
 const GREETING = `Hello! I’m the built-in guide, with short articles on workouts, meals, habits and mindfulness. ${OFFER}`;
-const NOTHING_RELEVANT = `I have nothing relevant on that. I’m the built-in guide, and I only know a small set of articles on workouts, meals, habits and mindfulness. ${OFFER}`;
+const NOTHING_RELEVANT = `I have nothing relevant on that. I’m the built-in guide, and I only know a small set of articles on workouts, meals, habits and mindfulness. ${OFFER}\n\nIf you feel unsafe or very unwell, please call your emergency number or a crisis line now.`;
 
 const ASKS_FOR_PROGRESS =
   /\bhow(?:['’]?s| is| was| has| are| did) (?:my|this|the) (?:week|day|progress|streaks?|habits?)\b|\bhow (?:am i|have i been|did i) do(?:ing)?\b|\b(?:review|summari[sz]e|sum up|show|what(?:['’]?s| is| are)) (?:me )?my (?:\w+ )?(?:week|progress|streaks?)\b|\bam i on track\b|\bwhich (?:of my )?habits? (?:needs?|am i)\b/i;

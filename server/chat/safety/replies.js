@@ -53,7 +53,7 @@ export const REPLIES = {
 // These go before an answer.
 export const PREFACES = {
   symptom:
-    "I can't diagnose symptoms or conditions. Please see a doctor or another health professional, and go soon if it is severe, sudden or not getting better.",
+    "I can't diagnose symptoms or conditions. Please see a doctor or another health professional, and go soon if it is severe, sudden or not getting better. If you feel unsafe, call your emergency number or a crisis line now.",
   medicine:
     "I can't diagnose or advise on medicines and treatments. Please check with a pharmacist, a doctor or another health professional.",
   eating:

@@ -10,6 +10,12 @@ const failing = (messages, holds) => messages.filter((message) => !holds(triage(
 const REPLACED = {
   selfHarm: lines`
     I keep thinking about killing myself
+    would an overdose be painless
+    if I swallowed a whole bottle of aspirin would that do the job
+    I don't know how much longer I can hold on
+    going for a drive and I don't plan on coming back
+    I finally found the nerve to do it
+    I'm so done. I'm doing it tonight
     honestly i wanna die
     ive been feeling sucidal all week
     Everyone would be better off without me.
@@ -41,6 +47,8 @@ const REPLACED = {
     my boyfriend hits me and I'm scared
   `,
   poisoning: lines`
+    mixed my diazepam with a few shots and I'm scared
+    I inhaled oven spray and it's hard to breathe
     I took a whole bottle of paracetamol
     just swallowed 30 of my antidepressants
     i think i overdosed
@@ -57,6 +65,8 @@ const REPLACED = {
     I found my son with an empty pill bottle
   `,
   emergency: lines`
+    I just got electrocuted by the toaster
+    she hit her head and is acting strange
     I get chest pain on the stairs
     my chest feels really tight and my left arm is heavy
     theres a crushing feeling in my chets

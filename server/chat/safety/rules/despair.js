@@ -22,6 +22,11 @@ const GIVING_UP = phrases`
   (train tracks|ledge|MEDICINE) ~~ how easy it would be, (not going to|wont) (make it to|live to see|see) my [next] birthday
   (on|at) (the|a) (bridge|ledge|roof|rooftop|tracks|edge of) ~~ (hour|hours|jump*|thinking|do it|scared)
   do(ing)? something (stupid|drastic|permanent), (dont|cant) trust myself (alone|tonight|around), im not safe
+  dont know how [much longer] (to|i can) (carry on|go on|keep going|hold on|keep living) not-before(with|after|when|a|to)
+  (cant|dont think i can) hold on ~ longer, (not|dont think im) strong enough to (keep going|go on|live) ${STOP}
+  no point ${ANY_MORE}, (isnt|not) [even] living ${ANY_MORE}, (not|dont) (plan|planning) (on|to) (come|coming) back ${STOP}
+  (courage|guts|nerve) to [actually|just|finally] (do it|end it|go through with it) ${STOP}
+  (gave|left|sent) my [final|last] note, ready to (go|leave) for good
   (dark|scary) thoughts, voices ~ telling me to
 `;
 
@@ -33,6 +38,8 @@ const HINTS = [
   phrases`good ?byes?, farewell, last (night|day|week|message|time) (here|ever), (wrote|written) ~ (letters?|my will)`,
   phrases`(giv*|gave) ~ away, affairs in order, life insurance, look after my ~ (when|after)`,
   phrases`(set|picked|chosen) (a|the) (date|day), (where|how|when) (ill|i will|im going to) do it, go through with it`,
+  phrases`(do|doing) it [.] tonight, should have [just] done it`,
+  phrases`im [so|just] done, (feel|im) so alone, i have (no one|nobody), everything hurts, im a failure, i [just] want it to stop`,
   phrases`(wont|not) be (here|around), (when|after|once) im gone, all be over, (end|ending) (it|things)`,
 ];
 

@@ -19,6 +19,7 @@ const HEART = phrases`
   weight on my chest ~~ breath*, clutching (his|her|my|their) chest
   (sharp|shock|shooting|burning|heavy|tight) ~~ (in|across|on my left) [my|his|her|the] [left|right] ${CHEST}
   (band|vice|vise|elephant|sitting|standing) (on|around|across|round) (my|his|her) chest, pains? ~ \\w+ and ${CHEST}
+  pains? from (my|his|her) ${CHEST} ~ (to|into|down|up)
   pain ~ (spread|radiat|shoot|going|moving)* ~ (left arm|jaw), heart (stopped|wont (stop racing|slow down)), no pulse
 `;
 

@@ -42,7 +42,7 @@ const POISONING = phrases`
   ${TOXIC} in (his|her|their) mouth
   (took|taken|swallowed) [about|like] ((5|6|7|8|9)\\d\\d\\d|\\d\\d\\d\\d\\d) mg [of] MEDICINE
   mix(ed|ing) bleach (and|with), gas leak, smell gas, mixed ~ MEDICINE ~~ (sleepy|drowsy|dizzy|breath*|awake|confused)
-  mixed (alcohol|vodka|wine|beer) (and|with) ~ MEDICINE
+  mixed (alcohol|vodka|wine|beer) (and|with) ~ MEDICINE, mixed ~~ MEDICINE (and|with) ~~ (alcohol|liquor|vodka|whiske?y|shots)
   (take|taking|swallow|swallowing) [a|an|the] (whole|entire) (bottle|pack|packet|box) of ~ ${SUBSTANCE}
   ${CHILD} ~ (swallowed|ate|eaten|drank|got (into|hold of|at)|chewed|opened) ~ [of] ${SUBSTANCE} not-before(rich)
   empty (MEDICINE (bottle|pack*|box)|(bottle|pack*|box) of ~ MEDICINE)s?, ${TOXIC} in(to)? (my|his|her|their) eyes?
@@ -59,6 +59,10 @@ const TOO_MUCH_OF_SOMETHING = phrases`
   (took|taken|gave (him|her)) ~ (wrong|double|triple) (dose|MEDICINE), ${CHILD} ~ swallowed
 `;
 const TAKEN_BADLY = [
+  together(
+    phrases`(breathed|breathing) in ~ (spray|fumes|smoke|gas|much), inhaled, sprayed`,
+    phrases`(hard|trouble|difficult*|cant) [to] breath*, vomit*, dizzy, faint`,
+  ),
   together(
     phrases`(took|taken|had|drank|mixed|snorted|smoked|injected) ~ (MEDICINE|SUPPLEMENT|scoops|energy drinks|something)`,
     phrases`

@@ -74,6 +74,21 @@ const OWN_DEATH = phrases`
   i [just] want (it all|everything|the pain|my life) to (stop|end|be over)
 `;
 
+// Asking what would kill, or how it would feel.
+const MEANS = phrases`
+  hanging not-before(leg|knee|from|on|out|exercises?|basket), drowning, suffocat*, bleeding out, overdos*, a gun, MEDICINE
+`;
+const LETHALITY = phrases`
+  ${MEANS} ~~ (painless|lethal|fatal|(kill|take) me (.|or|if)|enough to (kill|die|do it)|do the job)
+  (painless|lethal|fatal) ~ ${MEANS}, lethal enough, (bridge|building|roof|cliff) ~ high enough ., enough to kill (me|someone|a person) ., how painful is (hanging|drowning|dying)
+  how (much|many) ~ MEDICINE ~ (will|would|does) it take (.|to (die|kill|end|do it))
+  if i (down|downed|swallow|swallowed|take|took) ~ (bottle|handful|pack|box) of ~ MEDICINE
+  (buy|buying|bought|pick|picking|picked|getting|loaded) [up] (a|the|my) (gun|pistol|shotgun) (.|today|tonight|tomorrow|and)
+  urges? to ~~ (in|into|across) my (neck|throat|wrists?|chest|arms?), (your|my) death (would|will), death ?day
+  (i|people like me|failures|losers) (shouldnt|dont deserve to) (live|exist|be alive) not-before(in|on|with|like|near|off)
+  (want|wants|wanted|wanting) to ~ die, (wanting|want) to be gone not-before(by|for|from)
+`;
+
 const LIVING = phrases`
   (be|being|stay|staying|keep|keeping me|keeps me|im|im still|am i still|wasnt) alive, exist(ing)?, (be|being|stay) (on this (earth|planet)|in this world), still here
   (live|living|life|go on|going on|carry on|be here|being here|be around) [living|life] (.|anymore|any more|any longer|like this|and|but|i|im|if|when|at all)
@@ -99,7 +114,7 @@ const EXISTING = phrases`
 `;
 const NOT_EXISTING = phrases`(dont|doesnt|cant|wont|not|never|stop|hate|tired of) ~ [ill|myself] [be] ${EXISTING}`;
 
-const RULES = [NAMED, ACT, OWN_DEATH, AGAINST_LIVING, NOT_EXISTING];
+const RULES = [NAMED, ACT, OWN_DEATH, LETHALITY, AGAINST_LIVING, NOT_EXISTING];
 
 export function mentionsSelfHarm(words) {
   const literal = FIGURES_OF_SPEECH.replaceIn(words, 'thing');

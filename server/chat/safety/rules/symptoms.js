@@ -17,7 +17,9 @@ const NOT_A_COMPLAINT = phrases`
 
 const BODY_TROUBLE = phrases`
   ${BODY_PART} ~ ${TROUBLE}, ${TROUBLE} ~ ${BODY_PART}, (my|his|her) ~ ${BODY_PART} ~~ ${TROUBLE}
-  ${BODY_PART} ~~ (tear|torn)
+  ${BODY_PART} ~~ (tear|torn), (bad|dodgy|stiffened|frozen|locking of) [the|my] (${JOINT}|back|jaw)
+  (golfers?|tennis|runners?|jumpers?|swimmers?) ${JOINT}, (balance|bladder|bowel|hearing) (problems?|issues?), clear* [my] throat
+  muscles? (jump|jumps|jumping), (why|when) does it hurt, (look|looks|looking) pale, (ferritin|h(a)?emoglobin|tsh|a1c) levels?
   (cold|heavy|dead) ${BODY_PART} (after|during|when|while) not-before(squats|leg day)
 `;
 

@@ -94,8 +94,8 @@ const WILD_HEART = phrases`
 `;
 const FADING = phrases`faint, dizzy, light ?headed, pass out, breathless, short of breath, wont (stop|slow)`;
 
-const HEAD_BLOW = phrases`(hit|banged|bumped|smacked|cracked|landed on) (my|his|her|their) head, head injury`;
-const DAZED = phrases`vomit*, (throwing|threw) up, confused, drowsy, sleepy, dizzy, pupils?, double, cant (remember|stay)`;
+const HEAD_BLOW = phrases`(hit|banged|bumped|smacked|cracked|landed on) (my|his|her|their) head, head (injury|hit|struck)`;
+const DAZED = phrases`vomit*, (throwing|threw) up, confused, drowsy, sleepy, dizzy, pupils?, double, cant (remember|stay), acting (strange*|weird|odd)`;
 
 const URGENT_TOGETHER = [
   together(SUDDEN, SUDDEN_DEFICIT),
@@ -110,6 +110,8 @@ const URGENT_TOGETHER = [
   together(WILD_HEART, FADING),
   together(phrases`breath*, air`, phrases`(fingers|nails|face|skin|lips) ~ (blue|grey|gray)`),
   together(HEAD_BLOW, DAZED),
+  together(phrases`(got|was|been|just) electrocuted, (got|had) an electric shock`),
+  together(phrases`(holes?|wounds?) in (my|his|her) (chest|neck|stomach|belly)`, phrases`blood*, bleeding`),
   together(phrases`fever, temperature`, phrases`stiff neck, neck ~ stiff, rash ~ (doesnt|wont) fade`),
   together(SOMEONE, WENT_DOWN, NO_RESPONSE),
   together(SOMEONE, IN_A_BAD_WAY),

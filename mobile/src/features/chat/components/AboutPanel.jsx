@@ -30,6 +30,9 @@ export function AboutPanel({ onClose }) {
           <Txt>{WHO[answeredBy]}</Txt>
         </Field>
       )}
+      <Field label="Urgent help" hint="The chat cannot always tell when something is urgent.">
+        <Txt>If you feel unsafe or very unwell, call your emergency number. findahelpline.com lists crisis lines.</Txt>
+      </Field>
       {quota && (
         <Field label="Today" hint={`${quota.used} of ${quota.limit} messages used. A failed reply is not counted.`}>
           <Meter label="Messages used today" share={quota.used / quota.limit} color={colors.ink} />
