@@ -178,3 +178,14 @@ test('habits that are still loading never show as "Add your first habit"', async
   assert.equal(await text(page, 'Add your first habit').count(), 0);
   await row(page, 'Habit 0').waitFor();
 });
+
+test('the ring counts only the habits that Today lists', async () => {
+  const person = await world.member();
+  await seedHabit(person, { name: 'Walk' });
+  await seedHabit(person, { counts: { [daysAgo(0)]: 1 } });
+  const page = await world.open({ person });
+  await press(row(page, 'Reading'), /Reading .*1\/1/);
+  await press(page, 'Archive');
+  await press(page, 'Back');
+  await page.getByRole('img', { name: '0 of 1 habits done' }).waitFor();
+});

@@ -14,6 +14,8 @@ async function withHydration(options) {
   return { person, page };
 }
 
+const keptProfile = () => Object.entries(localStorage).find(([key]) => key.endsWith(':profile'))[1];
+
 const serverHas = (person, count) => eventually(async () => assert.equal((await pull(person)).days[0]?.count, count));
 
 test('acceptance 12: a check-off made offline syncs on reconnection and shows on a second device', async () => {
@@ -55,6 +57,35 @@ test('two tabs each tap while offline, and both taps count', async () => {
   await page.context().setOffline(false);
   await serverHas(person, 2);
   await Promise.all([page, tab].map((each) => see(each, '2/8')));
+});
+
+test('a sign-out made offline ends the other tab too, which downloads nothing again', async () => {
+  const { page } = await withHydration();
+  const tab = await page.context().newPage();
+  await tab.goto('/');
+  await openFromMore(tab, 'Profile');
+  await openFromMore(page, 'Profile');
+  await eventually(async () => assert.doesNotMatch(await page.evaluate(keptProfile), /"edits":\{"/));
+  await page.context().setOffline(true);
+  await press(page, 'Sign out');
+  await see(tab, 'You were signed out in another tab.');
+  await page.context().setOffline(false);
+  assert.deepEqual(await tab.evaluate(() => Object.keys(localStorage)), []);
+});
+
+test('screens that could not be fetched say so, can be left, and arrive with the connection', async () => {
+  const page = await (await world.device({ person: await world.member() })).newPage();
+  await page.route('**/laterScreens-*', (route) => route.abort());
+  await page.goto('/');
+  await press(page, /^Breathing break/);
+  await see(page, 'Try again');
+  await press(page, 'Close');
+  await page.context().setOffline(true);
+  await press(page, 'Create a custom habit');
+  await see(page.getByRole('dialog'), "You're offline");
+  await page.unroute('**/laterScreens-*');
+  await page.context().setOffline(false);
+  await see(page, 'Save habit');
 });
 
 test('an open app pulls when it returns to the foreground', async () => {

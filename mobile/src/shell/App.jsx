@@ -1,10 +1,10 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { restoreSession, useSession } from '@/features/account';
+import { restoreSession, signInAfresh, useSession } from '@/features/account';
 import { askForNotifications, clearReminders } from '@/features/reminders';
 import { API_URL_PROBLEM } from '@/shared/api';
-import { ConfirmHost, ToastHost } from '@/shared/components';
+import { ConfirmHost, TextAction, ToastHost } from '@/shared/components';
 import { copy } from '@/shared/copy';
 import { useFontsReady } from '@/shared/device/fonts';
 import { colors } from '@/shared/theme';
@@ -37,7 +37,9 @@ function Stage() {
         title="Your sign-in could not be read"
         detail="Unlock your phone, then try again. Nothing is lost."
         onRetry={restoreSession}
-      />
+      >
+        <TextAction label="Sign in again" onPress={signInAfresh} />
+      </StopScreen>
     );
   }
   if (status === 'starting') return null;

@@ -2,13 +2,16 @@
 import 'react-native-gesture-handler/jestSetup';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
+import * as SecureStore from 'expo-secure-store';
+import { Modal } from 'react-native';
+import { watchLinks } from '@/shared/device/links';
 import { syncNow } from '@/storage';
 import { PASSWORD, routeApiTo, startRealServer } from '../../testing/realServer';
 import { App } from './App';
 import { startApp } from './startApp';
 
 jest.mock('@/shared/device/fonts', () => ({ useFontsReady: () => true }));
-jest.mock('@/shared/device/links', () => ({ watchLinks: () => () => {} }));
+jest.mock('@/shared/device/links', () => ({ watchLinks: jest.fn(() => () => {}) }));
 
 const patiently = { timeout: 30_000 };
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }, patiently));
@@ -23,10 +26,8 @@ beforeAll(async () => {
   server = await startRealServer();
   routeApiTo(server.send);
 });
-afterAll(() => {
-  stopApp();
-  return server.stop();
-});
+afterEach(() => stopApp());
+afterAll(() => server.stop());
 
 test('a new person adds Hydration with a reminder, checks it off, visits each tab and signs out', async () => {
   stopApp = startApp();
@@ -57,3 +58,23 @@ test('a new person adds Hydration with a reminder, checks it off, visits each ta
   await see('Create account');
   expect(await pendingTitles()).toEqual([]);
 }, 180_000);
+
+test('a sign-in that stays unreadable has a way to Welcome', async () => {
+  SecureStore.getItemAsync.mockRejectedValueOnce(new Error('Could not decrypt'));
+  stopApp = startApp();
+  render(<App />);
+  await press('Sign in again');
+  await see('Create account');
+}, 60_000);
+
+test('a spent link that arrives over "Check your e-mail" says so in that sheet, as iOS would show no second one', async () => {
+  stopApp = startApp();
+  render(<App />);
+  await type('E-mail', 'sam@example.com');
+  await press('E-mail me a link');
+  await see('Check your e-mail');
+  const [openLink] = watchLinks.mock.lastCall;
+  await act(async () => openLink(`wellnesshabits://sign-in#token=${'a'.repeat(43)}`));
+  await see(/expired or was already used/);
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+}, 60_000);

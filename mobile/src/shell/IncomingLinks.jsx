@@ -1,6 +1,6 @@
 import { findLink } from '@wellness/core/links';
 import { useEffect, useState } from 'react';
-import { redeemSignInLink, useSession } from '@/features/account';
+import { handToOpenPanel, redeemSignInLink, useSession } from '@/features/account';
 import { ActionError, BottomPanel, Busy } from '@/shared/components';
 import { watchLinks } from '@/shared/device/links';
 import { useAction } from '@/shared/hooks/useAction';
@@ -35,8 +35,9 @@ export function IncomingLinks() {
     restorePendingCodes();
     return watchLinks((url) => {
       const link = findLink(url);
-      if (link?.kind === 'sign-in') setToken(link.code);
-      else if (link) holdCode(link);
+      if (!link) return;
+      if (link.kind !== 'sign-in') holdCode(link);
+      else if (!handToOpenPanel(link.code)) setToken(link.code);
     });
   }, []);
 

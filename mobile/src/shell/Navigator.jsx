@@ -8,12 +8,17 @@ import { TodayTab } from './TodayTab';
 const bare = { headerShown: false };
 const modal = { presentation: 'fullScreenModal' };
 const guarded = ({ children }) => <RecoveryBoundary>{children}</RecoveryBoundary>;
-const screen = (name, options) => (
-  <Stack.Screen key={name} name={name} component={name === 'Today' ? TodayTab : onDemand(name)} options={options} />
+const screen = (name, frame, options) => (
+  <Stack.Screen
+    key={name}
+    name={name}
+    component={name === 'Today' ? TodayTab : onDemand(name, { frame })}
+    options={options}
+  />
 );
 
-const pushedScreens = PUSHED.map((name) => screen(name));
-const modalScreens = MODALS.map((name) => screen(name, modal));
+const pushedScreens = PUSHED.map((name) => screen(name, { back: true }));
+const modalScreens = MODALS.map((name) => screen(name, { close: true }, modal));
 
 const tabScreens = TABS.map(({ name }) => {
   const first = screen(name);

@@ -4,11 +4,12 @@ import { ActionButton, Placeholder } from '@/shared/components';
 import { copy } from '@/shared/copy';
 import { colors, space } from '@/shared/theme';
 
-export function StopScreen({ title, detail, onRetry }) {
+export function StopScreen({ title, detail, onRetry, children }) {
   return (
     <View style={styles.screen}>
       <Placeholder icon="CircleAlert" title={title} detail={detail}>
         {onRetry && <ActionButton label={copy.retry} onPress={onRetry} />}
+        {children}
       </Placeholder>
     </View>
   );

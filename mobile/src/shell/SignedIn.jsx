@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { followDeviceSettings } from '@/features/account';
-import { keepHabitTemplates, useHabitEditor } from '@/features/habits';
+import { closeHabitEditor, keepHabitTemplates, useHabitEditor } from '@/features/habits';
 import { startReminders } from '@/features/reminders';
 import { useAfterFirstPaint } from '@/shared/hooks/useAfterFirstPaint';
 import { syncSoon } from '@/storage';
@@ -9,7 +9,7 @@ import { Navigator } from './Navigator';
 import { loadLaterScreens, onDemand } from './onDemand';
 import { followPendingLinks } from './pendingLinks';
 
-const HabitEditor = onDemand('HabitEditor', { overlay: true });
+const HabitEditor = onDemand('HabitEditor', { sheet: 'Your habit' });
 
 export function SignedIn() {
   const editing = useHabitEditor((editor) => editor.habit !== null);
@@ -27,7 +27,7 @@ export function SignedIn() {
   return (
     <>
       <Navigator />
-      {editing && <HabitEditor />}
+      {editing && <HabitEditor onClose={closeHabitEditor} />}
     </>
   );
 }

@@ -2,9 +2,8 @@
 // share into a file that the page loads up front.
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { Busy, PageFrame } from '@/shared/components';
-import { copy } from '@/shared/copy';
-import { StopScreen } from './Recovery';
+import { onReconnect } from '@/shared/api';
+import { BottomPanel, Busy, LoadFailure, Page } from '@/shared/components';
 
 const useLater = create(() => ({ screens: null, failed: false }));
 
@@ -17,24 +16,29 @@ export async function loadLaterScreens() {
   }
 }
 
-/** A component that stands for an entry of laterScreens. An `overlay` shows nothing while it waits. */
-export function onDemand(name, { overlay = false } = {}) {
+/**
+ * A component that stands for an entry of laterScreens. While it waits it keeps a way out: `frame` holds
+ * PageFrame's props, or with `sheet` it is a bottom sheet of that title, closed by its `onClose` prop.
+ */
+export function onDemand(name, { frame, sheet } = {}) {
   return function Later(props) {
     const { screens, failed } = useLater();
     useEffect(() => {
-      if (!screens) loadLaterScreens();
+      if (screens) return undefined;
+      loadLaterScreens();
+      return onReconnect(loadLaterScreens);
     }, [screens]);
 
     if (screens) {
       const Screen = screens[name]();
       return <Screen {...props} />;
     }
-    if (overlay) return null;
-    if (failed) return <StopScreen title={copy.offline} detail={copy.offlineDetail} onRetry={loadLaterScreens} />;
+    const standIn = failed ? <LoadFailure error={{ code: 'offline' }} onRetry={loadLaterScreens} /> : <Busy />;
+    if (!sheet) return <Page {...frame}>{standIn}</Page>;
     return (
-      <PageFrame>
-        <Busy />
-      </PageFrame>
+      <BottomPanel title={sheet} onClose={props.onClose}>
+        {standIn}
+      </BottomPanel>
     );
   };
 }

@@ -1,11 +1,11 @@
-import { restoreSession } from '@/features/account';
+import { followOtherTabs, restoreSession } from '@/features/account';
 import { API_URL_PROBLEM, startConnectionMonitor } from '@/shared/api';
 import { startClock } from '@/shared/hooks/useClock';
 
 /** Begins before React does, so that the account is being read while the first screen is prepared. */
 export function startApp() {
   if (API_URL_PROBLEM) return () => {};
-  const stops = [startClock(), startConnectionMonitor()];
+  const stops = [startClock(), startConnectionMonitor(), followOtherTabs()];
   restoreSession();
   return () => stops.forEach((stop) => stop());
 }

@@ -49,7 +49,7 @@ export async function openAccount(user) {
   });
   Object.assign(account, { syncNow: loop.now, syncSoon: loop.soon, stops: [loop.stop, stopWatching] });
   // With a copy on the device, painting it comes first, and the shell asks for the first sync.
-  if (!useSynced.getState().complete) loop.soon(0);
+  if (!useSynced.getState().complete) loop.now().catch(() => {}); // The loop reports a failure.
 }
 
 /** With `erase`, nothing of the account stays; without, its records and unsent changes wait for its next sign-in. */

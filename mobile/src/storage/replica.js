@@ -99,7 +99,7 @@ export function createReplica({ disk, publish, newId }) {
     state = found.answer?.state ?? found.state ?? state;
     if (damaged || !found.state) state = { ...state, cursor: null, complete: false };
     if (found.answer) absorb(found.answer);
-    show({ ready: true, damaged: status.damaged || damaged });
+    show({ ready: true, damaged: status.damaged || damaged || found.skipped.length > 0 });
 
     if (!damaged && !found.answer) return;
     await saving(async () => {

@@ -81,6 +81,42 @@ test.each([
   expect(device.count(id, '2026-06-01')).toBe(name === 'outbox:' ? 0 : 1);
 });
 
+/** As on a phone, a row that cannot be read fails any batch that holds it. Returns the function that mends it. */
+function failReads({ storage }, isBad) {
+  const { getItem, multiGet } = storage;
+  const fail = () => Promise.reject(new Error('Cannot read'));
+  const isFailing = (key) => isBad(key) && storage.items.has(key);
+  storage.getItem = (key) => (isFailing(key) ? fail() : getItem(key));
+  storage.multiGet = (keys) => (keys.some(isFailing) ? fail() : multiGet(keys));
+  return () => Object.assign(storage, { getItem, multiGet });
+}
+
+test.each(['month:2026-05', 'records:habit', 'sync'])('a failed read of %s is reported and rebuilt', async (name) => {
+  const { device, id } = await syncedDevice();
+  await device.tap(id);
+  const mend = failReads(device, (key) => key.includes(`:${name}`));
+  await device.restart();
+  expect(device.view).toMatchObject({ damaged: true, waiting: 1 });
+  mend();
+  await device.sync();
+  expect([device.habit(id).name, device.count(id), device.count(id, '2026-05-20')]).toEqual(['Water', 3, 40]);
+});
+
+test('a failed read never erases an unsent change', async () => {
+  const { device, id } = await syncedDevice();
+  await device.tap(id);
+  let mend = failReads(device, () => true);
+  await expect(device.restart()).rejects.toThrow('Cannot read');
+  mend();
+  mend = failReads(device, (key) => key.includes(':outbox:'));
+  await device.restart();
+  expect(device.view).toMatchObject({ damaged: true, complete: true, waiting: 0 });
+  mend();
+  await device.restart();
+  await device.sync();
+  expect(device.count(id)).toBe(3);
+});
+
 test('a full disk is reported, gives up history for an unsent change, and is rebuilt', async () => {
   const { device, id } = await syncedDevice();
   device.storage.capacity = device.storage.size();

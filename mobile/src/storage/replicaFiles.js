@@ -11,11 +11,27 @@ const isChange = (change) => change.id && change.type && (change.type !== 'log' 
 const isState = (state) => state.device && Array.isArray(state.rejected);
 const isAnswer = ({ sent, changes, days, state }) => [sent, changes, days].every(Array.isArray) && isState(state);
 
+/** One bad row fails a whole batch, so then each is read alone, and those that still fail give undefined. */
+async function readEach(disk, keys) {
+  try {
+    return await disk.getMany(keys);
+  } catch (error) {
+    const results = await Promise.allSettled(keys.map(disk.get));
+    // With nothing readable the disk is out of reach, which is not damage.
+    if (results.every(({ status }) => status === 'rejected')) throw error;
+    return results.map(({ value }) => value);
+  }
+}
+
 export async function readReplica(disk) {
   const keys = (await disk.keys()).filter(isReplicaKey).sort();
-  const texts = await disk.getMany(keys);
+  const texts = await readEach(disk, keys);
+  // An unsent change that would not read is left where it is, as it may read next time.
+  const skipped = keys.filter((key, index) => texts[index] === undefined && key.startsWith(OUTBOX));
   // Another tab can remove a key between the two reads.
-  const files = new Map(keys.map((key, index) => [key, texts[index]]).filter(([, text]) => text !== null));
+  const files = new Map(
+    keys.map((key, index) => [key, texts[index]]).filter(([key, text]) => text !== null && !skipped.includes(key)),
+  );
   const { copy, unreadable } = readParts([...files].filter(([key]) => isPart(key)));
 
   function parse(key, isValid) {
@@ -41,5 +57,6 @@ export async function readReplica(disk) {
     stateText: files.get(STATE) ?? null,
     answer: parse(ANSWER, isAnswer),
     unreadable,
+    skipped,
   };
 }

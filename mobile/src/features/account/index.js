@@ -1,3 +1,3 @@
 export { followDeviceSettings } from './services/deviceSettings';
-export { endSession, restoreSession, useSession } from './services/session';
-export { redeemSignInLink } from './services/signInLink';
+export { endSession, followOtherTabs, restoreSession, signInAfresh, useSession } from './services/session';
+export { handToOpenPanel, redeemSignInLink } from './services/signInLink';

@@ -25,6 +25,11 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(await waitUntil('06-01 08:02')).toEqual(['06-01 08:01 📖 Read']);
   });
 
+  test('a habit made while the clock was ahead rings once it is put right', async () => {
+    await addHabit({ reminderTimes: ['08:01'], startDate: '2031-04-05' });
+    expect(await waitUntil('06-01 08:02')).toEqual(['06-01 08:01 📖 Read']);
+  });
+
   test('a finished habit is silent today and rings tomorrow', async () => {
     await addHabit(WATER);
     await waitUntil('06-01 15:00');

@@ -1,11 +1,15 @@
 import { wallClock } from '@wellness/core/zones';
 import { getCalendars } from 'expo-localization';
+import { usableZone } from './zoneName';
 
 export function readClock() {
-  const timeZone = getCalendars()[0].timeZone ?? 'UTC';
+  const timeZone = usableZone(getCalendars()[0].timeZone);
   const { date, time } = wallClock(Date.now(), timeZone);
   return { today: date, time, timeZone };
 }
+
+/** A phone that wakes comes to the foreground, which reads the clock anyway. */
+export const onPossibleWake = () => () => {};
 
 export const uses24HourClock = () => getCalendars()[0].uses24hourClock ?? true;
 

@@ -1,14 +1,15 @@
 import { findLink } from '@wellness/core/links';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ActionButton, ActionError, BottomPanel, TextField, Txt } from '@/shared/components';
 import { useAction } from '@/shared/hooks/useAction';
-import { redeemSignInLink } from '../services/signInLink';
+import { redeemSignInLink, takeArrivingLinks } from '../services/signInLink';
 
 /** Takes a pasted sign-in link, for when the mail opens on another device. */
 export function LinkPanel({ sentTo, onClose }) {
   const [text, setText] = useState('');
   const [error, setError] = useState(null);
   const redeem = useAction(redeemSignInLink);
+  useEffect(() => takeArrivingLinks(redeem.run), [redeem.run]);
 
   function submit() {
     const link = findLink(text);

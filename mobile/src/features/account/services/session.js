@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { api, setSigner } from '@/shared/api';
+import { onOtherTabWrite } from '@/shared/device/otherTabs';
 import { vault } from '@/shared/device/vault';
 import { acceptUser, clearOtherAccounts, closeAccount, openAccount, useSynced } from '@/storage';
 import { createSigner, readSignIn, writeSignIn } from './signer';
@@ -7,7 +8,15 @@ import { createSigner, readSignIn, writeSignIn } from './signer';
 /** `status` is starting, unreadable, out or in. `farewell` tells Welcome why it is showing. */
 export const useSession = create(() => ({ status: 'starting', userId: null, farewell: null }));
 
+const NOT_ERASED = 'Some of your data could not be erased from this device. Sign in and out again to remove it.';
+
 let signer = null;
+
+function dropSigner() {
+  signer?.end();
+  signer = null;
+  setSigner(null);
+}
 
 function adopt(signIn) {
   signer?.end();
@@ -25,7 +34,14 @@ function adopt(signIn) {
 
 async function begin(signIn) {
   adopt(signIn);
-  await openAccount(signIn.user);
+  try {
+    await openAccount(signIn.user);
+  } catch (error) {
+    // Half open, it would still sign the next person's calls.
+    dropSigner();
+    await closeAccount({ erase: false });
+    throw error;
+  }
   useSession.setState({ status: 'in', userId: signIn.user.id, farewell: null });
 }
 
@@ -39,6 +55,17 @@ export async function restoreSession() {
     useSession.setState({ status: 'unreadable' });
   }
 }
+
+/** For a stored sign-in that stays unreadable. The account's data waits for the next sign-in. */
+export const signInAfresh = () => useSession.setState({ status: 'out' });
+
+/** A browser's tabs share one stored sign-in. A tab that outlived it would download the account again. */
+export const followOtherTabs = () =>
+  onOtherTabWrite(async () => {
+    const { userId } = useSession.getState();
+    if (userId && (await readSignIn())?.user.id !== userId)
+      await endSession({ erase: false, farewell: 'You were signed out in another tab.' });
+  });
 
 /** Takes the answer of any sign-in route. */
 export async function startSession(signIn) {
@@ -56,20 +83,19 @@ export async function startSession(signIn) {
 export const revokeSignIn = (refreshToken) =>
   api.post('/auth/logout', { refreshToken }, { signer: null }).catch(() => {});
 
+async function forgetSignIn(userId) {
+  // Another tab may have signed in to another account meanwhile.
+  if ((await readSignIn())?.user.id === userId) await vault.clear();
+}
+
 /** With `erase` the account's data leaves the device; without, it waits for the next sign-in. */
 export async function endSession({ erase, farewell = null }) {
   const { userId } = useSession.getState();
   if (!signer) return;
-  signer.end();
   revokeSignIn(signer.refreshToken());
-  signer = null;
-  setSigner(null);
+  dropSigner();
   useSession.setState({ status: 'starting', userId: null });
-  try {
-    await closeAccount({ erase });
-    // Another tab may have signed in to another account meanwhile.
-    if ((await readSignIn())?.user.id === userId) await vault.clear();
-  } finally {
-    useSession.setState({ status: 'out', farewell });
-  }
+  const outcomes = await Promise.allSettled([closeAccount({ erase }), forgetSignIn(userId)]);
+  const leftBehind = erase && outcomes.some(({ status }) => status === 'rejected');
+  useSession.setState({ status: 'out', farewell: leftBehind ? NOT_ERASED : farewell });
 }

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import { api } from '@/shared/api';
 import { addressProblem } from '@/shared/api/address';
+import { syncNow } from '@/storage';
+import { currentAccount } from '@/storage/current';
 import { routeApiTo, startRealServer } from '../../../../testing/realServer';
 import { endSession, restoreSession, startSession, useSession } from './session';
 
@@ -61,6 +63,29 @@ test('a secure store that refuses while the phone is locked is no sign-out', asy
   reachable = () => false;
   await restoreSession();
   expect(useSession.getState().status).toBe('in');
+});
+
+test('a stored sign-in that names nobody leads to Welcome', async () => {
+  await SecureStore.setItemAsync('session', '{}');
+  await restoreSession();
+  expect(useSession.getState().status).toBe('out');
+});
+
+test('an account that cannot be read is left closed, and signs no later call', async () => {
+  await SecureStore.setItemAsync('session', JSON.stringify(await server.signUp()));
+  AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('Disk error'));
+  await restoreSession();
+  expect([useSession.getState().status, currentAccount()]).toEqual(['unreadable', null]);
+  await expect(api.get('/me')).rejects.toMatchObject({ status: 401 });
+});
+
+test('a sign-out whose erasing fails still forgets the sign-in, and says what is left', async () => {
+  await startSession(await server.signUp());
+  await syncNow();
+  AsyncStorage.multiRemove.mockRejectedValueOnce(new Error('Disk error'));
+  await endSession({ erase: true });
+  expect(await stored()).toBeNull();
+  expect(useSession.getState().farewell).toMatch(/could not be erased/);
 });
 
 test('a release build refuses an http address, and any build a missing one', () => {

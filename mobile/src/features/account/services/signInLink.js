@@ -3,6 +3,20 @@ import { confirm, toast } from '@/shared/components';
 import { refreshProfile } from '@/storage';
 import { revokeSignIn, startSession, useSession } from './session';
 
+let openPanel = null;
+
+/** iOS cannot show a second sheet beside an open one, so the link panel, while open, takes arriving links itself. */
+export function takeArrivingLinks(listener) {
+  openPanel = listener;
+  return () => (openPanel = null);
+}
+
+/** False if no link panel is open. */
+export function handToOpenPanel(token) {
+  openPanel?.(token);
+  return openPanel !== null;
+}
+
 export async function redeemSignInLink(token) {
   const { userId } = useSession.getState();
   // With a live token attached, the server knows that the link was opened by whoever signed up.

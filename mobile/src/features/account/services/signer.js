@@ -4,7 +4,8 @@ import { vault } from '@/shared/device/vault';
 export async function readSignIn() {
   const text = await vault.read();
   try {
-    return JSON.parse(text);
+    const signIn = JSON.parse(text);
+    return signIn.user.id ? signIn : null;
   } catch {
     return null; // Signing in again finds the account's data where it was.
   }

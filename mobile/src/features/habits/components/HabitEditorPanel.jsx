@@ -22,7 +22,7 @@ import { WEEKDAY_NAMES } from '@/shared/utils/labels';
 import { toggled } from '@/shared/utils/lists';
 import { useWeekStart } from '@/storage';
 import { habitAccent, ICON_ACCENTS } from '../constants/icons';
-import { closeHabitEditor, useHabitEditor } from '../hooks/useHabitEditor';
+import { useHabitEditor } from '../hooks/useHabitEditor';
 import { addHabit, changeHabit } from '../services/habitActions';
 import { ReminderTimesField } from './ReminderTimesField';
 
@@ -68,7 +68,7 @@ function DaysField({ value: days, error, onChange, accent }) {
   );
 }
 
-export function HabitEditorPanel() {
+export function HabitEditorPanel({ onClose }) {
   const [{ habit, onSaved }] = useState(useHabitEditor.getState);
   const today = useToday();
   const form = useForm(habitDraftSchema, habit);
@@ -94,7 +94,7 @@ export function HabitEditorPanel() {
   const save = form.submit((draft) => {
     if (habit.id) saveEdits(draft);
     else addHabit(draft);
-    closeHabitEditor();
+    onClose();
     onSaved?.();
   });
   const [problem] = Object.values(form.errors);
@@ -105,7 +105,7 @@ export function HabitEditorPanel() {
       title={form.values.name.trim() || 'Your habit'}
       badge={<Badge emoji={form.values.icon} accent={accent} size={40} />}
       dirty={form.dirty}
-      onClose={closeHabitEditor}
+      onClose={onClose}
       footer={
         <>
           {problem && (

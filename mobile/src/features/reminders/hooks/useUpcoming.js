@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useClock } from '@/shared/hooks/useClock';
 import { useRecords, useSynced } from '@/storage';
-import { doneHabitIds, mealsOf } from '../utils/subjects';
+import { doneHabitIds, habitsOf, mealsOf } from '../utils/subjects';
 import { nextReminders } from '../utils/times';
 import { reminderNames } from '../utils/wording';
 
@@ -15,7 +15,7 @@ export function useUpcoming(count) {
 
   return useMemo(() => {
     const meals = mealsOf(routines);
-    return nextReminders({ habits: Object.values(habitsById), meals, doneToday }, clock, count).map((reminder) => ({
+    return nextReminders({ habits: habitsOf(habitsById), meals, doneToday }, clock, count).map((reminder) => ({
       ...reminder,
       names: reminderNames(reminder, habitsById, meals),
     }));

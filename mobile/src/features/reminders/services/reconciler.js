@@ -4,7 +4,7 @@ import { localDate } from '@wellness/core/zones';
 import { create } from 'zustand';
 import { useClock } from '@/shared/hooks/useClock';
 import { perAccount, recordsOf, useSynced } from '@/storage';
-import { doneHabitIds, mealsOf } from '../utils/subjects';
+import { doneHabitIds, habitsOf, mealsOf } from '../utils/subjects';
 import { toNotification } from '../utils/wording';
 import * as notifier from './notifier';
 import { PushGateway } from './pushGateway';
@@ -27,7 +27,7 @@ function inTurn(job) {
 async function replan() {
   const synced = useSynced.getState();
   const habitsById = recordsOf('habit', synced);
-  const habits = Object.values(habitsById);
+  const habits = habitsOf(habitsById);
   const meals = mealsOf(recordsOf('routine', synced));
   // If a launch finds no records yet, what the device already holds is the best plan there is.
   const isAwaited = plannedZone === null && !synced.complete && habits.length + meals.length === 0;

@@ -2,6 +2,9 @@
 import { dayStatus } from '@wellness/core/habitRules';
 import { logOf, recordsOf } from '@/storage';
 
+/** A habit starts when it is made, so a start that lies ahead only means that the zone or clock has moved back. */
+export const habitsOf = (habitsById) => Object.values(habitsById).map(({ startDate, ...habit }) => habit);
+
 /** A meal has no id of its own, so its place in its routine serves as one. */
 export const mealsOf = (routines) =>
   Object.values(routines)

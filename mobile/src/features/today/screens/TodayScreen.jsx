@@ -16,10 +16,9 @@ import { SyncNotices, SyncStatus } from '../components/SyncNotices';
 const LEAST_ABOVE_ROWS = 420;
 const LEAST_ROW = 84;
 
-// An earlier day also lists habits that began later, so that it can be filled in.
+// A day also lists habits that began later: an earlier day can be filled in, and today may have moved back.
 const isListed = (habit, date, today) =>
   ruleOn(habit, date).days.includes(weekdayOf(toDay(date))) &&
-  habit.startDate <= today &&
   (!habit.archived || (date < today && habit.startDate <= date));
 
 export function TodayScreen({ above, below }) {
@@ -43,7 +42,7 @@ export function TodayScreen({ above, below }) {
         canGoOn={date < today}
         onStep={(step) => setPaged({ on: today, date: shiftDate(date, step) })}
       />
-      <DayRing habits={habits} date={date} />
+      <DayRing habits={listed} date={date} />
       <Section label={dateLabel(date, 'EEEE d MMMM')}>
         {listed.length === 0 && <Txt kind="soft">No habits are due. Enjoy the rest.</Txt>}
       </Section>
