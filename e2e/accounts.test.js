@@ -81,6 +81,37 @@ test('changes queued when a sign-in expires sync after signing in again, and nev
   await eventually(async () => assert.equal((await pull(person)).days[0]?.count, 1));
 });
 
+test('a sign-out that meets an expired sign-in keeps the unsent change, and asks nothing over Welcome', async () => {
+  const person = await world.member();
+  await seedHabit(person, {});
+  const page = await world.open({ person });
+  await see(page, '0/1');
+  await page.route('**/sync', (route) => route.fulfill({ status: 500 }));
+  await press(page, 'Check off Reading');
+  await openFromMore(page, 'Profile');
+  await page.route('**/auth/refresh', (route) => route.fulfill({ status: 401 }));
+  await page.evaluate(() => addEventListener('click', () => (window.pressed = true), true));
+  await page.route('**/sync', async (route) =>
+    route.fulfill({ status: (await page.evaluate(() => window.pressed)) ? 401 : 500 }),
+  );
+  await press(page, 'Sign out');
+  await see(page, /sign-in has expired/);
+  assert.equal(await page.getByRole('dialog').count(), 0);
+  await page.unrouteAll();
+  await signIn(page, person.email);
+  await eventually(async () => assert.equal((await pull(person)).days[0]?.count, 1));
+});
+
+test('details that the server refuses lead back to onboarding, which says why', async () => {
+  const page = await world.open({ person: await world.member({ displayName: undefined }) });
+  await type(page, 'Your name', 'Sam');
+  await page.route('**/me', (route) =>
+    route.request().method() === 'PATCH' ? route.continue({ postData: { timeZone: 'New/Zone' } }) : route.continue(),
+  );
+  await press(page, 'Get started');
+  await see(page, /not a time zone/);
+});
+
 test('an unreachable server says so, a silent one times out, and both offer a retry', async () => {
   const { email } = await world.member();
   const page = await world.open();

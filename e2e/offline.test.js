@@ -108,6 +108,25 @@ test('a failed write is shown, and the check-off still reaches the server', asyn
   await serverHas(person, 1);
 });
 
+test('a failed write of the profile stays on show through later check-offs, until dismissed', async () => {
+  const { person, page } = await withHydration();
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      if (key.endsWith(':profile')) throw new DOMException('Full', 'QuotaExceededError');
+      setItem.call(this, key, value);
+    };
+  });
+  await openFromMore(page, 'Profile');
+  await page.getByRole('radio', { name: 'Sunday' }).click();
+  await eventually(async () => assert.equal((await person.get('/me')).body.user.weekStartsOn, 0));
+  await openTab(page, 'Today');
+  await press(page, 'Check off Hydration');
+  await serverHas(person, 1);
+  await press(page, 'Dismiss');
+  await gone(page, 'Could not save to this device');
+});
+
 test('damaged storage is reported and rebuilt', async () => {
   const { page } = await withHydration();
   await page.evaluate(() => {

@@ -46,6 +46,7 @@ test('a reminder one minute ahead appears while the device is offline, and opens
   await press(page, 'Save habit');
   await see(page, /only while this page is open/);
   await page.getByRole('list', { name: 'Upcoming reminders' }).getByText('10:01').first().waitFor();
+  await press(page, 'Previous day');
   await openTab(page, 'More');
 
   await page.context().setOffline(true);
@@ -54,6 +55,7 @@ test('a reminder one minute ahead appears while the device is offline, and opens
   assert.deepEqual(await titlesAfter(page, 2), ['💧 Hydration']);
   await page.evaluate(() => window.shown[0].onclick());
   await see(page, 'Upcoming reminders');
+  await gone(page, 'Yesterday');
 });
 
 test('a finished habit stays silent while the others ring', async () => {

@@ -1,4 +1,4 @@
-import { endSession } from '@/features/account';
+import { endSession, useSession } from '@/features/account';
 import { removeAllDownloads } from '@/features/mindfulness';
 import { clearReminders } from '@/features/reminders';
 import { confirm } from '@/shared/components';
@@ -17,6 +17,8 @@ export async function signOut(farewell) {
 export async function askAndSignOut() {
   // If this fails, the question below says so.
   if (unsentCount() > 0) await syncNow().catch(() => {});
+  // The sign-in turned out to have expired, and Welcome now says that the changes are kept.
+  if (useSession.getState().status !== 'in') return;
   const agreed =
     unsentCount() === 0 ||
     (await confirm({

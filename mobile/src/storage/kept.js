@@ -37,7 +37,7 @@ export async function writeKept(key, value) {
   try {
     await (value === null ? account.disk.remove([key]) : account.disk.set(key, JSON.stringify(value)));
   } catch {
-    useSynced.setState({ unsaved: true });
+    useSynced.setState({ writeFailed: true });
   }
 }
 

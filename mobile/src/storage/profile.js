@@ -37,6 +37,7 @@ export function acceptUser(user) {
 }
 
 export function editProfile(changes) {
+  useProfileState.setState({ refusal: null });
   keep({ edits: { ...useProfileState.getState().edits, ...changes } });
   currentAccount().syncSoon();
 }

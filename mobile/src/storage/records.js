@@ -9,6 +9,7 @@ const NONE = {};
 /**
  * `ready`: the disk has been read. `complete`: the first download has ended, so an empty list is truly
  * empty and streaks are whole. `waiting`: changes not yet sent. `syncError`: why the last sync failed.
+ * `unsaved`: the disk lacks some of the synced data. `writeFailed`: some other write failed; it stays until dismissed.
  */
 export const useSynced = perAccount(
   create(() => ({
@@ -21,6 +22,7 @@ export const useSynced = perAccount(
     rejected: [],
     damaged: false,
     unsaved: false,
+    writeFailed: false,
     syncError: null,
   })),
 );
@@ -56,4 +58,7 @@ export const syncSoon = (delay) => currentAccount()?.syncSoon(delay);
 /** Resolves when the server has every change made so far; rejects with the ApiError that prevented it. */
 export const syncNow = () => currentAccount().syncNow();
 
-export const dismissSyncNotices = () => currentAccount().replica.dismissNotices();
+export function dismissSyncNotices() {
+  useSynced.setState({ writeFailed: false });
+  return currentAccount().replica.dismissNotices();
+}

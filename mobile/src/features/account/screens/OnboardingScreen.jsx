@@ -4,13 +4,15 @@ import { ActionButton, Notice, Page, Txt } from '@/shared/components';
 import { useClock } from '@/shared/hooks/useClock';
 import { useForm } from '@/shared/hooks/useForm';
 import { colors, space } from '@/shared/theme';
-import { editProfile, writeKept } from '@/storage';
+import { editProfile, useProfileState, writeKept } from '@/storage';
 import { BrandMark } from '../components/BrandMark';
 import { ProfileFields } from '../components/ProfileFields';
 
 /** `onFinish` runs inside the press, where a browser allows asking for a permission. */
 export function OnboardingScreen({ onFinish }) {
   const timeZone = useClock((clock) => clock.timeZone);
+  // A server may not know a new zone's name, and its refusal leads back here.
+  const refusal = useProfileState((state) => state.refusal);
   const form = useForm(profileSchema, { displayName: '', goals: [], timeZone });
 
   const finish = form.submit((profile) => {
@@ -26,6 +28,7 @@ export function OnboardingScreen({ onFinish }) {
         <Txt kind="title">A little about you</Txt>
         <Txt kind="soft">You can change all of this later in Profile.</Txt>
       </View>
+      {refusal && <Notice tone="error" title="Your details were refused" text={refusal} />}
       <ProfileFields form={form} />
       <Notice
         icon="Bell"

@@ -27,7 +27,7 @@ function adopt(signIn) {
         farewell:
           'Your sign-in has expired. Your changes are safe; sign in again to send them and restart your reminders.',
       }),
-    onUnsaved: () => useSynced.setState({ unsaved: true }),
+    onUnsaved: () => useSynced.setState({ writeFailed: true }),
   });
   setSigner(signer);
 }

@@ -44,17 +44,24 @@ export function SyncStatus() {
 }
 
 export function SyncNotices() {
-  const { unsaved, damaged, rejected, progress } = useSynced(
-    useShallow(({ unsaved, damaged, rejected, progress }) => ({ unsaved, damaged, rejected, progress })),
+  const { unsaved, writeFailed, damaged, rejected, progress } = useSynced(
+    useShallow(({ unsaved, writeFailed, damaged, rejected, progress }) => ({
+      unsaved,
+      writeFailed,
+      damaged,
+      rejected,
+      progress,
+    })),
   );
   const reasons = rejected.map(({ name, message }) => (name ? `${name}: ${message}` : message));
   return (
     <>
-      {unsaved && (
+      {(unsaved || writeFailed) && (
         <Notice
           tone="error"
           title="Could not save to this device"
           text="Its storage may be full. Keep the app open until your changes have been sent, then free some space."
+          action={unsaved ? null : dismiss}
         />
       )}
       {damaged && (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { shiftDate, toDay, weekdayOf } from '@wellness/core/dates';
 import { ruleOn } from '@wellness/core/habitRules';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { Dimensions } from 'react-native';
 import { HabitsGate, useHabits } from '@/features/habits';
 import { ListPage, Pager, Section, TextAction, Txt } from '@/shared/components';
@@ -11,6 +11,7 @@ import { dateLabel, dayLabel } from '@/shared/utils/labels';
 import { CheckRow } from '../components/CheckRow';
 import { DayRing } from '../components/DayRing';
 import { SyncNotices, SyncStatus } from '../components/SyncNotices';
+import { showDate, showToday, useShownDate } from '../hooks/useShownDate';
 
 // The first frame draws only the rows that can be on the screen.
 const LEAST_ABOVE_ROWS = 420;
@@ -25,9 +26,7 @@ export function TodayScreen({ above, below }) {
   const navigation = useNavigation();
   const today = useToday();
   const habits = useHabits();
-  // Remembers the day it was chosen on, so that a new day always opens on itself.
-  const [paged, setPaged] = useState(null);
-  const date = paged?.on === today ? paged.date : today;
+  const date = useShownDate(today);
   const listed = useMemo(() => habits.filter((habit) => isListed(habit, date, today)), [habits, date, today]);
   const painted = useAfterFirstPaint();
   const firstRows = Math.ceil((Dimensions.get('window').height - LEAST_ABOVE_ROWS) / LEAST_ROW);
@@ -40,7 +39,7 @@ export function TodayScreen({ above, below }) {
         text={dayLabel(date, today)}
         unit="day"
         canGoOn={date < today}
-        onStep={(step) => setPaged({ on: today, date: shiftDate(date, step) })}
+        onStep={(step) => showDate(shiftDate(date, step), today)}
       />
       <DayRing habits={listed} date={date} />
       <Section label={dateLabel(date, 'EEEE d MMMM')}>
@@ -52,7 +51,7 @@ export function TodayScreen({ above, below }) {
   return (
     <ListPage
       title="Today"
-      action={date < today ? <TextAction label="Back to today" onPress={() => setPaged(null)} /> : <SyncStatus />}
+      action={date < today ? <TextAction label="Back to today" onPress={showToday} /> : <SyncStatus />}
       header={
         <>
           <SyncNotices />
