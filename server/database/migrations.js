@@ -4,6 +4,7 @@ import * as accounts from '../accounts/migration.js';
 import * as chat from '../chat/migration.js';
 import * as content from '../content/migration.js';
 import * as friends from '../friends/migration.js';
+import * as insights from '../insights/migration.js';
 import * as mindfulness from '../mindfulness/migration.js';
 import * as platform from '../platform/migration.js';
 import * as routines from '../routines/migration.js';
@@ -24,4 +25,5 @@ export const migrations = {
   '040-mindfulness': mindfulness,
   '050-store': store,
   '051-support': support,
+  '060-insights': insights,
 };
