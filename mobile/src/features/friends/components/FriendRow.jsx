@@ -27,7 +27,7 @@ export function FriendRow({ friend: { id, displayName, cheeredToday }, onChanged
 
   const resting = !online || action.busy;
   return (
-    <>
+    <View style={flow.tight}>
       <ItemRow
         title={name}
         detail={cheeredToday ? 'Cheered today' : 'Send a cheer'}
@@ -53,6 +53,6 @@ export function FriendRow({ friend: { id, displayName, cheeredToday }, onChanged
         }
       />
       <ActionError action={action} />
-    </>
+    </View>
   );
 }

@@ -4,9 +4,9 @@ import {
   ActionError,
   AddRow,
   confirm,
+  ListPage,
   Notice,
   OfflineNotice,
-  Page,
   RemoteView,
   Section,
   TextAction,
@@ -38,8 +38,7 @@ function RenewCode({ onRenewed }) {
   );
 }
 
-function Circle({ invite, friends, cheers, routines, reload }) {
-  const [entering, setEntering] = useState(false);
+function AboveFriends({ invite, friends, cheers }) {
   return (
     <>
       <OfflineNotice text="Cheering and adding friends need a connection." />
@@ -53,14 +52,7 @@ function Circle({ invite, friends, cheers, routines, reload }) {
       <CheersForYou cheers={cheers} />
       <Section label="Your friends" right={String(friends.length)}>
         {friends.length === 0 && <Txt kind="soft">No friends yet. Share your invite, or enter a friend's code.</Txt>}
-        {friends.map((friend) => (
-          <FriendRow key={friend.id} friend={friend} onChanged={reload} />
-        ))}
-        <AddRow label="Enter a friend's code" onPress={() => setEntering(true)} />
       </Section>
-      {friends.length > 0 && <FriendsRoutines routines={routines} />}
-      <RenewCode onRenewed={reload} />
-      {entering && <EnterCodePanel onAdded={reload} onClose={() => setEntering(false)} />}
     </>
   );
 }
@@ -71,17 +63,40 @@ export function FriendsScreen({ route }) {
   const remote = useRemote('/friends', { keep: true });
   const linked = useAction(({ code }) => acceptInvite(code).then(remote.reload));
   useAutoRun(linked, route.params);
-  const stale = online && remote.data && remote.error;
+  const [entering, setEntering] = useState(false);
+  const { data, error, reload } = remote;
+  const stale = online && data && error;
 
-  return (
-    <Page back title="Friends" subtitle="Keep each other going.">
+  const header = (
+    <>
       {linked.error?.code === 'offline' ? (
         <Notice icon="Users" text="Your friend's invite is saved, and applies when you reconnect." />
       ) : (
         <ActionError action={linked} />
       )}
-      {stale && <ActionError action={{ error: remote.error, retry: remote.reload }} />}
-      <RemoteView remote={remote}>{(data) => <Circle {...data} reload={remote.reload} />}</RemoteView>
-    </Page>
+      {stale && <ActionError action={{ error, retry: reload }} />}
+      <RemoteView remote={remote}>{() => <AboveFriends {...data} />}</RemoteView>
+    </>
+  );
+  const after = data && (
+    <>
+      <AddRow label="Enter a friend's code" onPress={() => setEntering(true)} />
+      {data.friends.length > 0 && <FriendsRoutines routines={data.routines} />}
+      <RenewCode onRenewed={reload} />
+    </>
+  );
+
+  return (
+    <>
+      <ListPage
+        back
+        title="Friends"
+        subtitle="Keep each other going."
+        header={header}
+        list={{ data: data?.friends, renderItem: ({ item }) => <FriendRow friend={item} onChanged={reload} /> }}
+        after={after}
+      />
+      {entering && <EnterCodePanel onAdded={reload} onClose={() => setEntering(false)} />}
+    </>
   );
 }

@@ -6,7 +6,7 @@ import { successHaptic } from '@/shared/device/haptics';
 import { colors, space } from '@/shared/theme';
 import { saveRecord } from '@/storage';
 import { GAMES } from '../constants/games';
-import { usePersonalBest } from '../hooks/usePersonalBest';
+import { usePersonalBests } from '../hooks/usePersonalBests';
 
 function Poster({ icon, accent, title, text }) {
   return (
@@ -25,7 +25,7 @@ function Poster({ icon, accent, title, text }) {
 export function GameScreen({ navigation, route }) {
   const { game } = route.params;
   const { title, rules, icon, accent, Play } = GAMES[game];
-  const best = usePersonalBest(game);
+  const best = usePersonalBests()[game];
   const [playing, setPlaying] = useState(false);
   const [result, setResult] = useState(null);
   const start = () => setPlaying(true);
@@ -44,7 +44,7 @@ export function GameScreen({ navigation, route }) {
     return (
       <Page close footer={<ActionButton icon="Play" label="Start" color={accent} onPress={start} />}>
         <Poster icon={icon} accent={accent} title={title} text={rules} />
-        {best !== null && <StatTiles tiles={[bestTile]} />}
+        {best !== undefined && <StatTiles tiles={[bestTile]} />}
       </Page>
     );
   }

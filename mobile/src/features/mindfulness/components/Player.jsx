@@ -48,7 +48,7 @@ function Outcome({ completed }) {
 }
 
 function RecentLogs({ sessionId }) {
-  const logs = useSessionLogs().filter((log) => log.sessionId === sessionId);
+  const logs = useSessionLogs(sessionId);
   if (logs.length === 0) return null;
   return (
     <Section label="Recent">

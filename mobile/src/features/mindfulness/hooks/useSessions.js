@@ -12,8 +12,14 @@ export function useSessions() {
   return remote;
 }
 
-/** Newest first. */
-export function useSessionLogs() {
+/** Newest first: the logs of one session or, with no id, of all. */
+export function useSessionLogs(sessionId) {
   const byId = useRecords('sessionLog');
-  return useMemo(() => Object.values(byId).sort((a, b) => (a.at < b.at ? 1 : -1)), [byId]);
+  return useMemo(
+    () =>
+      Object.values(byId)
+        .filter((log) => !sessionId || log.sessionId === sessionId)
+        .sort((a, b) => (a.at < b.at ? 1 : -1)),
+    [byId, sessionId],
+  );
 }

@@ -3,8 +3,8 @@ import { useOnline } from '@/shared/api';
 import {
   ActionError,
   ItemRow,
+  ListPage,
   OfflineNotice,
-  Page,
   Placeholder,
   RemoteView,
   RoundButton,
@@ -23,7 +23,7 @@ function ShareRow({ share, onRevoked }) {
   const timeZone = useClock((clock) => clock.timeZone);
   const revoke = useAction(() => revokeShares([share]).then(onRevoked));
   return (
-    <>
+    <View style={flow.tight}>
       <ItemRow
         title={share.name}
         detail={`Shared on ${instantLabel(share.createdAt, timeZone)}`}
@@ -46,27 +46,30 @@ function ShareRow({ share, onRevoked }) {
         </View>
       </ItemRow>
       <ActionError action={revoke} />
-    </>
+    </View>
   );
 }
 
 /** Every code that still works, including those of routines since edited or deleted. */
 export function OwnSharesScreen() {
   const remote = useRemote('/shares');
-  const list = ({ shares }) =>
+  const header = ({ shares }) =>
     shares.length === 0 ? (
       <Placeholder icon="Share2" title="Nothing is shared" detail="Open one of your routines and choose Share." />
     ) : (
-      <View style={flow.tight}>
-        <OfflineNotice text="Revoking a code needs a connection." />
-        {shares.map((share) => (
-          <ShareRow key={share.code} share={share} onRevoked={remote.reload} />
-        ))}
-      </View>
+      <OfflineNotice text="Revoking a code needs a connection." />
     );
   return (
-    <Page back title="Shared by you" subtitle="Each code works until you revoke it.">
-      <RemoteView remote={remote}>{list}</RemoteView>
-    </Page>
+    <ListPage
+      back
+      title="Shared by you"
+      subtitle="Each code works until you revoke it."
+      header={<RemoteView remote={remote}>{header}</RemoteView>}
+      list={{
+        data: remote.data?.shares,
+        keyExtractor: ({ code }) => code,
+        renderItem: ({ item }) => <ShareRow share={item} onRevoked={remote.reload} />,
+      }}
+    />
   );
 }
