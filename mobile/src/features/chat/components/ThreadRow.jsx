@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { wallClock } from '@wellness/core/zones';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '@/shared/api';
 import { Icon, RoundButton, Tap, Txt } from '@/shared/components';
-import { useClock } from '@/shared/hooks/useClock';
+import { useMomentLabel } from '@/shared/hooks/useMomentLabel';
 import { colors, flow, space, surfaces } from '@/shared/theme';
-import { dayLabel, timeLabel } from '@/shared/utils/labels';
 
 export function ThreadRow({ thread: { id, title, updatedAt, unsent }, onDelete }) {
   const navigation = useNavigation();
   const online = useOnline();
-  const { today, timeZone } = useClock();
-  const { date, time } = wallClock(Date.parse(updatedAt), timeZone);
+  const when = useMomentLabel(updatedAt);
 
   return (
     <View style={[surfaces.card, flow.row, styles.row]}>
@@ -21,7 +18,7 @@ export function ThreadRow({ thread: { id, title, updatedAt, unsent }, onDelete }
             {title}
           </Txt>
           <Txt kind="small" color={unsent && colors.danger}>
-            {unsent ? 'Not sent' : `${dayLabel(date, today)}, ${timeLabel(time)}`}
+            {unsent ? 'Not sent' : when}
           </Txt>
         </View>
         {!onDelete && <Icon name="ChevronRight" color={colors.soft} />}

@@ -2,11 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useOnline } from '@/shared/api';
 import { isForeground } from '@/shared/device/foreground';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import { refreshAllowance } from '../services/allowance';
 import { refreshConversation, useConversationState } from '../services/conversations';
 import { useUnsent } from '../services/writing';
 import { isPending, shownMessages } from '../utils/messageLists';
-import { useRefresh } from './useRefresh';
 
 const POLL_MS = 1500;
 

@@ -1,6 +1,6 @@
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import { refreshThreads, useThreadList } from '../services/threadList';
 import { useUnsent } from '../services/writing';
-import { useRefresh } from './useRefresh';
 
 /** The list of conversations. One whose first message never arrived is listed too, though the server omits it. */
 export function useThreads() {

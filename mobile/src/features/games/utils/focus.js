@@ -2,7 +2,7 @@
 import { between, oneOf } from './chance';
 
 export const FOCUS_SECONDS = 60;
-export const COLOUR_NAMES = ['Red', 'Blue', 'Green', 'Yellow', 'Purple'];
+const COLOUR_NAMES = ['Red', 'Blue', 'Green', 'Yellow', 'Purple'];
 
 const TILES = 9;
 

@@ -1,19 +1,14 @@
 import { View } from 'react-native';
 import { Bars, Card, Meter, Section, StatTiles, Txt } from '@/shared/components';
 import { accents, colors, flow } from '@/shared/theme';
-import { dateLabel, plural } from '@/shared/utils/labels';
+import { plural } from '@/shared/utils/labels';
+import { ofBusiestDay, weekBars } from '@/shared/utils/weekBars';
 
 function durationLabel(seconds) {
   return seconds > 0 && seconds < 60 ? plural(seconds, 'second') : plural(Math.round(seconds / 60), 'minute');
 }
 
-function Chart({ week, title, total, color, shareOf, describe }) {
-  const bars = week.days.map((day) => ({
-    label: dateLabel(day.date, 'EEEEE'),
-    share: shareOf(day),
-    description: `${dateLabel(day.date, 'EEEE')}: ${describe(day)}`,
-    current: day.date === week.today,
-  }));
+function Chart({ week, title, total, color, ...measure }) {
   return (
     <Card style={flow.loose}>
       <View>
@@ -22,7 +17,7 @@ function Chart({ week, title, total, color, shareOf, describe }) {
         </Txt>
         <Txt kind="small">{total}</Txt>
       </View>
-      <Bars bars={bars} color={color} height={56} />
+      <Bars bars={weekBars(week.days, week.today, measure)} color={color} height={56} />
     </Card>
   );
 }
@@ -47,7 +42,6 @@ function HabitRates({ habits }) {
 
 export function WeekReport({ week }) {
   const { completed, scheduled, mindfulMinutes, workouts, days, habits } = week;
-  const ofBusiestDay = (field) => (day) => day[field] / Math.max(...days.map((other) => other[field]));
   const mindfulSeconds = days.reduce((sum, day) => sum + day.mindfulSeconds, 0);
   const rate = scheduled > 0 ? `${Math.round((100 * completed) / scheduled)}%` : '–';
 
@@ -73,7 +67,7 @@ export function WeekReport({ week }) {
         title="Mindfulness"
         total={mindfulSeconds > 0 ? durationLabel(mindfulSeconds) : 'Play a session, and its minutes show here.'}
         color={accents.teal}
-        shareOf={ofBusiestDay('mindfulSeconds')}
+        shareOf={ofBusiestDay(days, 'mindfulSeconds')}
         describe={(day) => durationLabel(day.mindfulSeconds)}
       />
       <Chart
@@ -81,7 +75,7 @@ export function WeekReport({ week }) {
         title="Workouts"
         total={workouts > 0 ? `${workouts} logged` : 'Mark a workout routine done to count it here.'}
         color={accents.coral}
-        shareOf={ofBusiestDay('workouts')}
+        shareOf={ofBusiestDay(days, 'workouts')}
         describe={(day) => plural(day.workouts, 'workout')}
       />
       {habits.length > 0 && <HabitRates habits={habits} />}

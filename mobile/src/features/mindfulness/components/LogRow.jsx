@@ -1,20 +1,16 @@
-import { wallClock } from '@wellness/core/zones';
 import { View } from 'react-native';
 import { Card, Tag, Txt } from '@/shared/components';
-import { useClock, useToday } from '@/shared/hooks/useClock';
+import { useMomentLabel } from '@/shared/hooks/useMomentLabel';
 import { colors, flow } from '@/shared/theme';
-import { dayLabel, timeLabel } from '@/shared/utils/labels';
 import { clockLabel } from '../utils/sessions';
 
 export function LogRow({ log: { title, at, secondsPlayed, lengthSec, completed } }) {
-  const today = useToday();
-  const timeZone = useClock((clock) => clock.timeZone);
-  const { date, time } = wallClock(Date.parse(at), timeZone);
+  const when = useMomentLabel(at);
   return (
     <Card>
       <View>
         <Txt kind="strong">{title}</Txt>
-        <Txt kind="small">{`${dayLabel(date, today)}, ${timeLabel(time)}`}</Txt>
+        <Txt kind="small">{when}</Txt>
       </View>
       <View style={[flow.wrap, { justifyContent: 'space-between' }]}>
         <Txt kind="numberSmall">{`${clockLabel(secondsPlayed)} of ${clockLabel(lengthSec)}`}</Txt>

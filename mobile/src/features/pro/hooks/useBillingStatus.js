@@ -1,9 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { onReconnect } from '@/shared/api';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import { billing } from '../services/billing';
 
-/** Billing's status, read whenever the screen is focused or the connection returns. */
+/** Billing's status, kept up to date while its screen shows. */
 export function useBillingStatus() {
   const [state, setState] = useState({ status: null, error: null });
   const retry = useCallback(() => {
@@ -12,12 +11,6 @@ export function useBillingStatus() {
       (error) => setState(({ status }) => ({ status, error })),
     );
   }, []);
-
-  useFocusEffect(
-    useCallback(() => {
-      retry();
-      return onReconnect(retry);
-    }, [retry]),
-  );
+  useRefresh(retry);
   return { ...state, retry };
 }

@@ -1,19 +1,18 @@
 import { weekDates } from '@wellness/core/dates';
 import { Bars, Card, Section } from '@/shared/components';
-import { dateLabel, plural } from '@/shared/utils/labels';
+import { plural } from '@/shared/utils/labels';
+import { ofBusiestDay, weekBars } from '@/shared/utils/weekBars';
 import { useWeekStart } from '@/storage';
 import { useWorkoutLogs } from '../hooks/useWorkoutLogs';
 
 export function WorkoutWeek({ today }) {
   const dates = weekDates(today, useWeekStart());
   const logs = useWorkoutLogs(dates[0], today);
-  const counts = dates.map((date) => logs.filter((log) => log.date === date).length);
-  const bars = dates.map((date, index) => ({
-    label: dateLabel(date, 'EEEEE'),
-    share: counts[index] / Math.max(...counts),
-    description: `${dateLabel(date, 'EEEE')}: ${plural(counts[index], 'workout')}`,
-    current: date === today,
-  }));
+  const days = dates.map((date) => ({ date, workouts: logs.filter((log) => log.date === date).length }));
+  const bars = weekBars(days, today, {
+    shareOf: ofBusiestDay(days, 'workouts'),
+    describe: (day) => plural(day.workouts, 'workout'),
+  });
   return (
     <Card style={{ paddingTop: 8 }}>
       <Section label="This week" right={plural(logs.length, 'workout')}>

@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { onReconnect } from '@/shared/api';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import { findUnansweredOrder, wasPaid } from '../services/checkout';
 import { useShowPaidOrder } from './useShowPaidOrder';
 
@@ -8,17 +7,12 @@ import { useShowPaidOrder } from './useShowPaidOrder';
 export function useUnansweredOrder() {
   const [order, setOrder] = useState(null);
   const showPaidOrder = useShowPaidOrder();
-  useFocusEffect(
-    useCallback(() => {
-      async function check() {
-        // Paying asks again first, so a failure here costs nothing.
-        const found = await findUnansweredOrder().catch(() => null);
-        if (wasPaid(found)) showPaidOrder(found);
-        else setOrder(found);
-      }
-      check();
-      return onReconnect(check);
-    }, [showPaidOrder]),
-  );
+  const check = useCallback(async () => {
+    // Paying asks again first, so a failure here costs nothing.
+    const found = await findUnansweredOrder().catch(() => null);
+    if (wasPaid(found)) showPaidOrder(found);
+    else setOrder(found);
+  }, [showPaidOrder]);
+  useRefresh(check);
   return order;
 }

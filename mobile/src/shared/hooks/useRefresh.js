@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { onReconnect } from '@/shared/api';
-import { onForeground } from '@/shared/device/foreground';
+import { onReconnect } from '../api';
+import { onForeground } from '../device/foreground';
 
 /** Calls `refresh` when the screen is focused and, while it is, when the app or the connection returns. */
 export function useRefresh(refresh) {
