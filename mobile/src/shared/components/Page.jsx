@@ -23,7 +23,7 @@ function Heading({ title, subtitle, action, pushed }) {
   return (
     <View style={styles.heading}>
       <View style={flow.row}>
-        <Txt kind={pushed ? 'title' : 'hero'} style={flow.fill}>
+        <Txt kind={pushed ? 'title' : 'hero'} style={pushed ? flow.fill : styles.hero}>
           {title}
         </Txt>
         {!pushed && action}
@@ -86,6 +86,7 @@ export function ListPage({ title, subtitle, header, after, list, ...frame }) {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   bar: { paddingHorizontal: space.md, paddingVertical: space.sm, gap: 12 },
+  hero: { flexGrow: 1 }, // One word, which must not break; its action gives way.
   heading: { gap: space.xs },
   content: { flexGrow: 1, padding: space.lg, paddingTop: space.md, gap: space.md },
   list: { gap: 10 },

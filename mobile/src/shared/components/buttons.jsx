@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   quiet: { borderWidth: 1.5, borderColor: colors.lineStrong },
   shrink: { flexShrink: 1 },
   round: { width: TOUCH, height: TOUCH, borderRadius: corners.round, alignItems: 'center' },
-  text: { minWidth: TOUCH, gap: 6 },
+  text: { flexShrink: 1, minWidth: TOUCH, gap: 6 },
   textLabel: { fontSize: 15, flexShrink: 1 },
   add: {
     minHeight: 56,
