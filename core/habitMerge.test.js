@@ -66,3 +66,12 @@ test('one device editing in turn is never altered by merging with its own earlie
     { seed: 5, numRuns: 1000 },
   );
 });
+
+test('an edit made with the clock years ahead does not hold back a later pause', () => {
+  const habit = { days: [0, 1, 2, 3, 4, 5, 6], targetPerDay: 1, startDate: '2026-06-01', history: [] };
+  const log = logFromCounts({ '2026-06-01': 1, '2026-06-02': 1 });
+  const ahead = editHabit(habit, { targetPerDay: 2 }, log, '2031-01-01');
+  const paused = mergeHabits(editHabit(ahead, { paused: true }, log, '2026-06-03'), ahead, '2026-06-03');
+  const { dueToday, currentStreak } = habitStats(paused, log, '2026-06-10', 1);
+  assert.deepEqual({ dueToday, currentStreak }, { dueToday: false, currentStreak: 2 });
+});

@@ -31,13 +31,15 @@ export function dayStatus(habit, log, date) {
 
 /** Applies an edit from today, or from tomorrow if it would undo a finished today. */
 export function editHabit(habit, changes, log, today) {
-  const history = habit.history ?? [];
-  const edited = { ...habit, ...changes, history };
-  if (sameRule(currentRule(habit), currentRule(edited))) return edited;
+  const changed = { ...habit, ...changes, history: habit.history ?? [] };
+  if (sameRule(currentRule(habit), currentRule(changed))) return changed;
 
+  // A rule closed while the clock was ahead would hold this edit back until that date.
+  const history = changed.history.filter((rule) => rule.until <= today);
+  const edited = { ...changed, history };
   const finished = (status) => status.due && status.done;
   const undoesToday = finished(dayStatus(habit, log, today)) && !finished(dayStatus(edited, log, today));
   const until = undoesToday ? today : shiftDate(today, -1);
   const alreadyClosed = history.length > 0 && history.at(-1).until >= until;
-  return alreadyClosed ? edited : { ...edited, history: [...history, { until, ...currentRule(habit) }] };
+  return alreadyClosed ? edited : { ...edited, history: [...history, { ...ruleOn(habit, until), until }] };
 }

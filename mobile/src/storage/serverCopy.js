@@ -10,7 +10,7 @@ const monthPart = (date) => `month:${date.slice(0, 7)}`;
 const recordPart = (type, id) => `records:${type}:${id[0]}`;
 export const isPart = (key) => key.startsWith('month:') || key.startsWith('records:');
 
-export const toRecord = ({ id, updatedAt, data }) => ({ ...data, id, updatedAt });
+const toRecord = ({ id, updatedAt, data }) => ({ ...data, id, updatedAt });
 
 export function groupBy(items, keyOf) {
   const groups = new Map();
