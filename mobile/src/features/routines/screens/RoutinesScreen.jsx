@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo } from 'react';
 import {
   AddRow,
   Busy,
@@ -29,18 +30,25 @@ function NoneYet({ kind }) {
   return error ? <LoadFailure error={error} onRetry={() => syncNow().catch(() => {})} /> : <Busy />;
 }
 
-function Templates({ kind, onOpen }) {
+// Each return to the tab reloads the templates, which renders their parent several times.
+const TemplateRows = memo(function TemplateRows({ routines, kind }) {
+  const navigation = useNavigation();
+  const templates = routines.filter((template) => template.kind === kind);
+  if (templates.length === 0) return <Txt kind="soft">No templates have been published yet.</Txt>;
+  return templates.map((template) => (
+    <RoutineRow
+      key={template.id}
+      routine={template}
+      onPress={() => navigation.navigate('RoutineTemplate', { template })}
+    />
+  ));
+});
+
+function Templates({ kind }) {
   const remote = useRemote('/templates', { keep: true });
-  function list({ routines }) {
-    const templates = routines.filter((template) => template.kind === kind);
-    if (templates.length === 0) return <Txt kind="soft">No templates have been published yet.</Txt>;
-    return templates.map((template) => (
-      <RoutineRow key={template.id} routine={template} onPress={() => onOpen(template)} />
-    ));
-  }
   return (
     <Section label="Templates">
-      <RemoteView remote={remote}>{list}</RemoteView>
+      <RemoteView remote={remote}>{({ routines }) => <TemplateRows routines={routines} kind={kind} />}</RemoteView>
     </Section>
   );
 }
@@ -85,7 +93,7 @@ export function RoutinesScreen({ navigation }) {
       after={
         <>
           <AddRow label={`New ${kind}`} onPress={() => navigation.navigate('RoutineEditor', { routine: { kind } })} />
-          <Templates kind={kind} onOpen={(template) => navigation.navigate('RoutineTemplate', { template })} />
+          <Templates kind={kind} />
           <TextAction icon="Share2" label="Shared by you" onPress={() => navigation.navigate('OwnShares')} />
         </>
       }
