@@ -1,6 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { api, onReconnect } from '@/shared/api';
+import { api } from '@/shared/api';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import { currentAccount } from './current';
 import { useKept, writeKept } from './kept';
 
@@ -15,7 +15,7 @@ export async function fetchAndKeep(path) {
 }
 
 /**
- * A GET for a screen, repeated whenever the screen is focused or the connection returns. With `keep`
+ * A GET for a screen, repeated whenever the screen is focused or the app or connection returns. With `keep`
  * the last answer shows at once, offline too. Gives `{ data, error, reload }` for RemoteView.
  */
 export function useRemote(path, { keep = false } = {}) {
@@ -35,12 +35,7 @@ export function useRemote(path, { keep = false } = {}) {
     }
   }, [path, keep]);
 
-  useFocusEffect(
-    useCallback(() => {
-      reload();
-      return onReconnect(reload);
-    }, [reload]),
-  );
+  useRefresh(reload);
 
   const current = result.path === path ? result : {};
   return { data: current.data ?? kept ?? undefined, error: current.error ?? null, reload };

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Bars, Card, Txt } from '@/shared/components';
 import { flow } from '@/shared/theme';
-import { dateLabel } from '@/shared/utils/labels';
+import { weekBars } from '@/shared/utils/weekBars';
 import { useSynced } from '@/storage';
 import { dayProgressOf } from '../hooks/useHabits';
 
@@ -9,12 +9,10 @@ export function WeekOverview({ habits, dates, today }) {
   const logs = useSynced((synced) => synced.logs);
   const days = dates.map((date) => ({ date, ...dayProgressOf(date <= today ? habits : [], date, { logs }) }));
   const total = (field) => days.reduce((sum, day) => sum + day[field], 0);
-  const bars = days.map(({ date, done, due }) => ({
-    label: dateLabel(date, 'EEEEE'),
-    share: done / due,
-    description: `${dateLabel(date, 'EEEE')}: ${done} of ${due} done`,
-    current: date === today,
-  }));
+  const bars = weekBars(days, today, {
+    shareOf: ({ done, due }) => done / due,
+    describe: ({ done, due }) => `${done} of ${due} done`,
+  });
 
   return (
     <Card style={flow.loose}>
