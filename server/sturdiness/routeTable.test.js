@@ -17,7 +17,7 @@ const NAMES_AN_ID = /:\w*id\b/i;
 const SEED = 20260601;
 const ID = '5f0c1a52-7d0e-4a3b-9c56-0d6f3b1e8a47';
 
-const { api, routes } = await startWithRoutes({ config: { webDir: import.meta.dirname } });
+const { api, routes } = await startWithRoutes();
 after(api.close);
 
 const escape = (text) => encodeURIComponent(String(text).toWellFormed());

@@ -7,6 +7,8 @@ import { createDatabase } from './postgres.js';
 
 export const LIVE_SETTINGS = { PUBLIC_URL: 'https://habits.example.com', SMTP_URL: 'smtp://127.0.0.1:1' };
 const LOCAL_SETTINGS = { PUBLIC_URL: 'http://localhost', RATE_LIMITS: 'off' };
+// So that no test depends on whether the checkout has built the web app.
+const NO_WEB_BUILD = import.meta.dirname;
 
 /** Follows the real time until it is set or advanced, and stands still from then on. */
 function createClock(start) {
@@ -23,7 +25,7 @@ export async function startTestApp({ env, local = true, now, config: overrides, 
   const cluster = process.env.TEST_DATABASE_URL;
   const database = cluster && !env?.DATABASE_URL ? await createDatabase(cluster) : undefined;
   const settings = { ...(local ? LOCAL_SETTINGS : LIVE_SETTINGS), DATABASE_URL: database?.url, ...env };
-  const config = { ...readConfig(settings, { local }), sqliteFile: ':memory:', ...overrides };
+  const config = { ...readConfig(settings, { local }), sqliteFile: ':memory:', webDir: NO_WEB_BUILD, ...overrides };
   const [clock, mail, logs] = [createClock(now), [], []];
   const app = await buildApp({
     config,
